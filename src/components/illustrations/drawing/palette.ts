@@ -1,0 +1,20 @@
+/** Colours of drawn objects. They are the same in the light and the dark theme. */
+export const palette = {
+  ink: '#17251D',
+  forest: '#1F5A3D',
+  green: '#3F8A5E',
+  leaf: '#7DB587',
+  mint: '#CFE5D2',
+  paper: '#FFFDF7',
+  paperShade: '#DDD8C6',
+  sun: '#F0C463',
+  amber: '#DB8A35',
+  wood: '#8A5A34',
+  steel: '#A9B4B6',
+  steelShade: '#6F7D81',
+  water: '#6FAFCB',
+  ice: '#D5EBF2',
+  skin: '#E9BC98',
+  skinShade: '#D49C75',
+  irritation: '#DC8672',
+};

@@ -1,0 +1,140 @@
+import type { ReactElement } from 'react';
+import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Calendar } from '../drawing/Calendar';
+import { Frond } from '../drawing/Frond';
+import { createDotsPath } from '../drawing/geometry';
+import { Line } from '../drawing/Line';
+import { Magnifier } from '../drawing/Magnifier';
+import { palette } from '../drawing/palette';
+import { Person } from '../drawing/Person';
+import { PlainTick } from '../tick/PlainTick';
+import { Skin } from './bite';
+import { OpenHand } from './hands';
+import { Drop } from './tools';
+
+const PERSON_COLORS = {
+  skin: '#D9A67E',
+  hair: '#4A3022',
+  shorts: palette.green,
+  contour: '#AC724C',
+};
+/** Armpits and groin from the front; hairline, ears and backs of the knees from behind. */
+const FRONT_MARKERS = createDotsPath('-33,114 33,114 0,206 0,162', 12);
+const BACK_MARKERS = createDotsPath('0,56 -21,32 21,32 -19,287 19,287 0,200', 12);
+const FOAM =
+  createDotsPath('140,92 160,84 180,94 160,106', 15) +
+  createDotsPath('126,106 194,108 144,114 178,116', 9);
+const BUBBLES =
+  createDotsPath('72,62 250,74', 10) + createDotsPath('88,34 234,42 62,98 262,108', 5);
+
+export function GlovesScene(): ReactElement {
+  return (
+    <>
+      <OpenHand transform="translate(212 146) rotate(10) scale(1.08)" isGloved />
+      <OpenHand transform="translate(108 146) rotate(-10) scale(-1.08 1.08)" isGloved />
+    </>
+  );
+}
+
+export function ClinicScene(): ReactElement {
+  return (
+    <>
+      <Circle cx={254} cy={46} r={18} fill={palette.sun} />
+      <Rect x={74} y={84} width={172} height={72} rx={4} fill={palette.paperShade} />
+      <Rect x={116} y={42} width={88} height={114} fill={palette.paper} />
+      <Line d="M72 84H114M206 84H248M113 41H207" color={palette.forest} width={6} />
+      <Line d="M160 60V88M146 74H174" color={palette.green} width={10} />
+      <Path d="M85 100h20v24h-20ZM215 100h20v24h-20Z" fill={palette.water} />
+      <Path d="M142 156V116Q142 110 148 110H172Q178 110 178 116V156Z" fill={palette.forest} />
+      <Line d="M160 112V154" color={palette.mint} width={1.5} />
+      <Frond x={62} y={160} length={66} lean={-12} color={palette.green} />
+      <Frond x={260} y={160} length={56} lean={12} color={palette.green} />
+      <Path d="M0 158Q160 146 320 158V180H0Z" fill={palette.leaf} />
+    </>
+  );
+}
+
+export function FragmentScene(): ReactElement {
+  return (
+    <G transform="translate(108 138)">
+      <Skin />
+      <Line d="M0 -1V6" color={palette.ink} width={2.6} />
+      <Line d="M3 -8L34 -58M9 -2L66 -28" color={palette.forest} width={1.6} dashes="1 5" />
+      <Magnifier transform="translate(76 -76) scale(1.25) rotate(-28)">
+        <G transform="rotate(28)">
+          <Path d="M-37 0H37A37 37 0 0 1 -37 0Z" fill={palette.skin} />
+          <Path d="M-19 0H19C17 30 -17 30 -19 0Z" fill={palette.irritation} opacity={0.45} />
+          <Path
+            d="M-4 -4L0 -2L4 -5L3 3L5 2L2 10L4 9L0 19L-4 9L-2 10L-5 2L-3 3Z"
+            fill={palette.ink}
+          />
+        </G>
+      </Magnifier>
+    </G>
+  );
+}
+
+export function CleanScene(): ReactElement {
+  return (
+    <>
+      <OpenHand transform="translate(204 152) rotate(-22) scale(-1.05 1.05)" />
+      <OpenHand transform="translate(116 152) rotate(22) scale(1.05)" />
+      <Path d={FOAM} fill={palette.paper} />
+      <Path d={BUBBLES} fill={palette.ice} stroke={palette.water} strokeWidth={1.5} />
+      <Drop transform="translate(160 18) scale(1.2)" color={palette.water} />
+      <Line d="M136 88Q138 83 143 83M172 104Q177 104 179 99" color={palette.water} width={1.5} />
+    </>
+  );
+}
+
+export function DisposeScene(): ReactElement {
+  return (
+    <G transform="translate(160 90) rotate(-5)">
+      <Path
+        d="M-62 -68H62V56Q62 68 50 68H-50Q-62 68 -62 56Z"
+        fill={palette.ice}
+        stroke={palette.water}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <PlainTick transform="translate(0 16) rotate(22) scale(0.66)" />
+      <Line d="M-61 -52H61M-61 -46H61" color={palette.green} width={3} />
+      <Rect x={40} y={-59} width={18} height={20} rx={4} fill={palette.forest} />
+      <Line d="M-50 -10L-28 -32M-50 6L-42 -2M34 56L50 40" color={palette.paper} width={4} />
+    </G>
+  );
+}
+
+export function NoteScene(): ReactElement {
+  return (
+    <>
+      <Calendar transform="translate(112 92) scale(1.1)" dayColor={palette.paperShade} />
+      <Circle cx={131.8} cy={108.5} r={5} fill={palette.forest} />
+      <Circle cx={131.8} cy={108.5} r={11} fill="none" stroke={palette.forest} strokeWidth={2.5} />
+      <G transform="translate(234 12) scale(0.39)">
+        <Person view="front" colors={PERSON_COLORS} />
+        <Circle cx={19} cy={290} r={10} fill={palette.forest} />
+        <Circle cx={19} cy={290} r={26} fill="none" stroke={palette.forest} strokeWidth={6} />
+      </G>
+    </>
+  );
+}
+
+export function CheckBodyScene(): ReactElement {
+  const marker = { fill: palette.sun, stroke: palette.forest, strokeWidth: 4 };
+  return (
+    <>
+      <G transform="translate(72 9) scale(0.41)">
+        <Person view="front" colors={PERSON_COLORS} />
+        <Path d={FRONT_MARKERS} {...marker} />
+      </G>
+      <G transform="translate(156 9) scale(0.41)">
+        <Person view="back" colors={PERSON_COLORS} />
+        <Path d={BACK_MARKERS} {...marker} />
+      </G>
+      <Magnifier transform="translate(248 78) scale(0.88)">
+        <PlainTick transform="rotate(18) scale(0.48)" />
+      </Magnifier>
+    </>
+  );
+}
