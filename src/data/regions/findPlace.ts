@@ -1,0 +1,25 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import { findCountryRegion } from './countryRegions';
+import type { RegionId } from './regions';
+import { getUsRegionAt } from './usRegions';
+
+export interface Place {
+  /** An ISO 3166-1 alpha-2 code, also of a country that the guide does not cover. */
+  country: string;
+  regionId: RegionId | undefined;
+}
+
+/**
+ * Looks a position up in bundled borders. Returns undefined on the high seas.
+ * The borders are large and are indexed on evaluation, so load this module with `import()`.
+ */
+export function findPlace(position: { latitude: number; longitude: number }): Place | undefined {
+  const point: [number, number] = [position.longitude, position.latitude];
+  // The territory level keeps places such as Réunion and Puerto Rico apart from their mainland.
+  const country = iso1A2Code(point, { level: 'territory' });
+  if (!country) return undefined;
+  return {
+    country,
+    regionId: country === 'US' ? getUsRegionAt(point) : findCountryRegion(country),
+  };
+}
