@@ -3,7 +3,7 @@ export interface CountryFacts {
   emergencyNumber: string | null;
   /** A confirmed national line for urgent medical advice, formatted for display. */
   nonEmergencyNumber?: string;
-  /** Set where `nonEmergencyNumber` does not answer in every part of the country. */
+  /** Set where `nonEmergencyNumber` does not answer in every area or at all hours. */
   hasPartialCoverage?: true;
   /** The health service's pages by ISO 639-1 language code. The first entry is the default. */
   healthServiceUrls: Record<string, string>;
@@ -22,7 +22,9 @@ const countries = {
   AT: {
     emergencyNumber: '144',
     nonEmergencyNumber: '1450',
-    healthServiceUrls: { de: 'https://www.gesundheit.gv.at' },
+    healthServiceUrls: {
+      de: 'https://www.ages.at/themen/ages-schwerpunkte/vektoruebertragene-krankheiten/zecken/',
+    },
   },
   CH: {
     emergencyNumber: '144',
@@ -51,7 +53,7 @@ const countries = {
     emergencyNumber: '112',
     healthServiceUrls: {
       nl: 'https://www.rivm.nl/tekenbeten-en-lyme',
-      en: 'https://www.rivm.nl/en',
+      en: 'https://www.rivm.nl/en/tick-bites',
     },
   },
   BE: {
@@ -112,6 +114,8 @@ const countries = {
   },
   LV: {
     emergencyNumber: '113',
+    nonEmergencyNumber: '66016001',
+    hasPartialCoverage: true,
     healthServiceUrls: { lv: 'https://www.spkc.gov.lv' },
   },
   LT: {
@@ -132,6 +136,7 @@ const countries = {
   },
   HU: {
     emergencyNumber: '112',
+    nonEmergencyNumber: '1830',
     healthServiceUrls: { hu: 'https://nngyk.gov.hu' },
   },
   SI: { emergencyNumber: '112', healthServiceUrls: { sl: 'https://nijz.si' } },
@@ -264,10 +269,12 @@ const countries = {
   BO: { emergencyNumber: '118', healthServiceUrls: PAHO_URLS },
   PE: {
     emergencyNumber: '106',
+    nonEmergencyNumber: '113',
     healthServiceUrls: { es: 'https://www.gob.pe/minsa' },
   },
   CL: {
     emergencyNumber: '131',
+    nonEmergencyNumber: '600 360 7777',
     healthServiceUrls: { es: 'https://www.minsal.cl' },
   },
   AU: {
