@@ -72,7 +72,7 @@ const importZones = [
 ];
 
 export default [
-  { ignores: ['android', 'ios', 'build', '**/.venv'] },
+  { ignores: ['android', 'ios', '**/build', '**/.venv'] },
   js.configs.recommended,
   ...typescript.configs.recommended,
   {

@@ -1,5 +1,12 @@
 const { format } = require('node:util');
 
+const libraryMessages = [
+  // LiteRT logs its progress through console.error.
+  /^(INFO|WARNING): /,
+  // react-native-modal imports it.
+  /^InteractionManager has been deprecated/,
+];
+
 let messages = [];
 
 beforeEach(() => {
@@ -10,8 +17,9 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  // LiteRT writes its INFO and WARNING lines to console.error.
-  const unexpectedMessages = messages.filter((message) => !/^(INFO|WARNING): /.test(message));
+  const unexpectedMessages = messages.filter(
+    (message) => !libraryMessages.some((pattern) => pattern.test(message)),
+  );
   if (unexpectedMessages.length > 0) {
     throw new Error(`Unexpected console output:\n${unexpectedMessages.join('\n')}`);
   }

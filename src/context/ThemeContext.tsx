@@ -1,19 +1,40 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import type { Language } from '../data/content/i18n/localeIndex';
+import { FALLBACK_LANGUAGE } from '../data/content/i18n/resolveLanguage';
 import { darkColors, lightColors, type Colors } from '../data/theme/colors';
 
 export interface Theme {
   isDark: boolean;
   colors: Colors;
+  /** Selects the fonts. */
+  language: Language;
+  fontScale: number;
+  /** Rows of text should become columns. */
+  isLargeText: boolean;
 }
 
-const lightTheme: Theme = { isDark: false, colors: lightColors };
-const darkTheme: Theme = { isDark: true, colors: darkColors };
+const LARGE_TEXT_SCALE = 1.3;
 
-const ThemeContext = createContext(lightTheme);
+function createTheme(isDark: boolean, language: Language, fontScale: number): Theme {
+  const colors = isDark ? darkColors : lightColors;
+  return { isDark, colors, language, fontScale, isLargeText: fontScale > LARGE_TEXT_SCALE };
+}
 
-export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
-  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+const ThemeContext = createContext(createTheme(false, FALLBACK_LANGUAGE, 1));
+
+interface ThemeProviderProps {
+  language: Language;
+  fontScale: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ language, fontScale, children }: ThemeProviderProps): ReactElement {
+  const isDark = useColorScheme() === 'dark';
+  const theme = useMemo(
+    () => createTheme(isDark, language, fontScale),
+    [isDark, language, fontScale],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -1,0 +1,18 @@
+// The entry of debug phone builds: the real adapters, and the fake store.
+import 'react-native-get-random-values';
+import 'intl-pluralrules';
+import { AppRegistry } from 'react-native';
+import { name as appName } from '../app.json';
+import { App } from '../src/App';
+import { nativeViews } from '../src/components/native/nativeViews';
+import { createNativeServices } from '../src/data/native/createNativeServices';
+import { createPreviewEntitlementServices } from './services/createPreviewEntitlementServices';
+
+const nativeServices = createNativeServices();
+const services = {
+  ...nativeServices,
+  ...nativeViews,
+  ...createPreviewEntitlementServices(nativeServices),
+};
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);

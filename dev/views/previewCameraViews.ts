@@ -1,0 +1,3 @@
+import type { CameraViews } from '../../src/context/cameraViews';
+
+export const previewCameraViews: CameraViews = {};

@@ -1,0 +1,3 @@
+import type { MapViews } from '../../src/context/mapViews';
+
+export const previewMapViews: MapViews = {};

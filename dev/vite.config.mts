@@ -1,0 +1,42 @@
+import { defineConfig, type Plugin } from 'vite';
+import { startDevApi } from './api/startDevApi';
+
+// The .web extensions select the libraries' own web files. The app has none.
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+// react-native-animatable ships JSX in .js files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+/** Runs the sightings API for as long as the preview is served, at /api. */
+function serveSightingsApi(): Plugin {
+  let api: Awaited<ReturnType<typeof startDevApi>>;
+  return {
+    name: 'sightings-api',
+    apply: 'serve',
+    async config() {
+      api = await startDevApi();
+      const rewrite = (path: string): string => path.replace(/^\/api/, '');
+      return { server: { proxy: { '^/api/(cells|reports)': { target: api.url, rewrite } } } };
+    },
+    configureServer: ({ httpServer }) => void httpServer?.on('close', api.close),
+    configurePreviewServer: ({ httpServer }) => void httpServer.on('close', api.close),
+  };
+}
+
+export default defineConfig(({ mode }) => ({
+  root: import.meta.dirname,
+  // LiteRT loads its WebAssembly files by name, from the site's root.
+  publicDir: '../node_modules/@litertjs/core/wasm',
+  assetsInclude: ['**/*.tflite', '**/*.pmtiles'],
+  plugins: [serveSightingsApi()],
+  resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
+  define: { global: 'globalThis', __DEV__: String(mode === 'development') },
+  oxc: { jsx: { runtime: 'automatic' } },
+  server: { port: 5173, strictPort: true },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: {
+    outDir: '../build/preview',
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false, pluginTimings: false } },
+  },
+}));

@@ -1,0 +1,5 @@
+export type BiteRoutes = {
+  Bites: undefined;
+  BiteEditor: { biteId?: string } | undefined;
+  BiteDetail: { biteId: string };
+};

@@ -1,0 +1,3 @@
+export type IdentifyRoutes = {
+  Identify: undefined;
+};

@@ -1,0 +1,4 @@
+import type { MapRoutes } from '../routeParams/mapRoutes';
+import type { ScreenTable } from '../screenTable';
+
+export const mapScreens: ScreenTable<MapRoutes> = {};

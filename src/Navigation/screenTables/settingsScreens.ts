@@ -1,0 +1,4 @@
+import type { SettingsRoutes } from '../routeParams/settingsRoutes';
+import type { ScreenTable } from '../screenTable';
+
+export const settingsScreens: ScreenTable<SettingsRoutes> = {};

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+
+export function Divider({ inset = 0 }: { inset?: number }): ReactElement {
+  const { colors } = useTheme();
+  return <View style={{ height: 1, marginHorizontal: inset, backgroundColor: colors.border }} />;
+}

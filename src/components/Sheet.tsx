@@ -1,0 +1,102 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../context/ThemeContext';
+import { MAX_CONTENT_WIDTH, radius, spacing } from '../data/theme/layout';
+import { useReducedMotion } from '../hooks/useReducedMotion';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  /** The user asked to close the sheet: by its button, the backdrop or hardware back. */
+  onClose(): void;
+  /** The sheet has left the screen. iOS can present another sheet or a picker only from here. */
+  onHidden?(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const ANIMATION_MS = 240;
+
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  onHidden,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  // react-native-modal replaces a duration of 0 with its default.
+  const duration = useReducedMotion() ? 1 : ANIMATION_MS;
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={isVisible}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      customBackdrop={
+        <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
+      }
+      backdropOpacity={0.5}
+      animationInTiming={duration}
+      animationOutTiming={duration}
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
+      useNativeDriver
+      useNativeDriverForBackdrop
+      statusBarTranslucent
+      style={[styles.modal, { marginTop: insets.top + spacing.xl }]}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={insets.top + spacing.xl}
+        style={[styles.sheet, { backgroundColor: colors.background }]}
+      >
+        <View style={styles.header}>
+          <Text role="heading" variant="heading" maxScale={1.3} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('actions.close')}
+            onPress={onClose}
+          />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', alignItems: 'center', margin: 0 },
+  backdrop: { flex: 1, backgroundColor: 'black' },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.md,
+    paddingLeft: spacing.lg + 2,
+    paddingRight: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+});

@@ -1,0 +1,3 @@
+import type { CameraViews } from '../../context/cameraViews';
+
+export const nativeCameraViews: CameraViews = {};

@@ -1,0 +1,3 @@
+import type { MapViews } from '../../context/mapViews';
+
+export const nativeMapViews: MapViews = {};

@@ -1,0 +1,41 @@
+import type { DateTime } from 'luxon';
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+import type { DataServices } from '../data/services';
+import type { CameraViews } from './cameraViews';
+import type { MapViews } from './mapViews';
+
+export interface StackViewProps {
+  /** From the bottom of the stack to the top. */
+  routes: { key: string; content: ReactNode; isGestureEnabled: boolean }[];
+  /** Reports that a native gesture removed `count` routes, of which `key` was the top one. */
+  onDismiss(key: string, count: number): void;
+}
+
+export interface DateTimePickerProps {
+  isVisible: boolean;
+  mode: 'date' | 'time';
+  title: string;
+  /** The picker shows the wall-clock fields of `value`, `minimum` and `maximum`. */
+  value: DateTime<true>;
+  minimum?: DateTime<true>;
+  maximum?: DateTime<true>;
+  /** Receives `value`, in its own zone, with the chosen date or time. */
+  onConfirm(value: DateTime<true>): void;
+  onCancel(): void;
+}
+
+/** Views that are drawn by a native library. */
+export interface CoreViews {
+  StackView: ComponentType<StackViewProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+export type Services = DataServices & CoreViews & CameraViews & MapViews;
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext.');
+  return services;
+}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../store';
+
+export function addBiteListeners(_startListening: StartListening): void {}

@@ -1,0 +1,3 @@
+import type { StartListening } from '../store';
+
+export function addEntitlementListeners(_startListening: StartListening): void {}

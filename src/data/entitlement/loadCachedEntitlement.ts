@@ -1,0 +1,5 @@
+import type { AppThunk } from '../store';
+
+export function loadCachedEntitlement(): AppThunk<Promise<void>> {
+  return async () => {};
+}

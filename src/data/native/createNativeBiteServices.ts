@@ -1,0 +1,5 @@
+import type { BiteServices } from '../bites/biteServices';
+
+export function createNativeBiteServices(): BiteServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { EntitlementServices } from '../entitlement/entitlementServices';
+
+export function createNativeEntitlementServices(): EntitlementServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { IdentificationServices } from '../identification/identificationServices';
+
+export function createNativeIdentificationServices(): IdentificationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SightingServices } from '../sightings/sightingServices';
+
+export function createNativeSightingServices(): SightingServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SummaryServices } from '../summary/summaryServices';
+
+export function createNativeSummaryServices(): SummaryServices {
+  return {};
+}

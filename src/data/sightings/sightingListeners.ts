@@ -1,0 +1,3 @@
+import type { StartListening } from '../store';
+
+export function addSightingListeners(_startListening: StartListening): void {}

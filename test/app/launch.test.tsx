@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../createTestServices';
+import { openTab, renderApp } from '../renderApp';
+
+test('the app opens on the Guide tab', async () => {
+  await renderApp(await createTestServices());
+
+  expect(screen.getByRole('tab', { name: 'Guide' })).toBeSelected();
+});
+
+test('pressing a tab selects it', async () => {
+  await renderApp(await createTestServices());
+
+  await openTab('Bites');
+
+  expect(screen.getByRole('tab', { name: 'Bites' })).toBeSelected();
+});

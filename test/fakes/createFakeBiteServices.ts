@@ -1,0 +1,3 @@
+export function createFakeBiteServices(_core) {
+  return {};
+}

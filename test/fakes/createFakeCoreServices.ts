@@ -1,0 +1,63 @@
+import { DateTime } from 'luxon';
+
+function createFakeClock(localTime, timeZone) {
+  let now = DateTime.fromISO(localTime, { zone: timeZone });
+  return {
+    getNow: () => now,
+    /** Sets the wall-clock time in the current zone. */
+    setTime: (isoTime) => (now = DateTime.fromISO(isoTime, { zone: now.zone })),
+    setTimeZone: (zone) => (now = now.setZone(zone)),
+    advanceTime: (duration) => (now = now.plus(duration)),
+  };
+}
+
+export function createFakeStorage() {
+  const values = new Map();
+  return {
+    values,
+    getItem: jest.fn(async (key) => values.get(key) ?? null),
+    getMany: jest.fn(async (keys) =>
+      Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),
+    ),
+    getAllKeys: jest.fn(async () => [...values.keys()]),
+    setItem: jest.fn(async (key, value) => void values.set(key, value)),
+    removeItem: jest.fn(async (key) => void values.delete(key)),
+  };
+}
+
+/** A requestable permission is granted on request. Set `statuses[kind] = 'denied'` to refuse it. */
+function createFakePermissions() {
+  const statuses = { camera: 'requestable', location: 'requestable', notifications: 'requestable' };
+  return {
+    statuses,
+    checkPermission: jest.fn(async (kind) => statuses[kind]),
+    requestPermission: jest.fn(async (kind) => {
+      if (statuses[kind] === 'requestable') statuses[kind] = 'granted';
+      return statuses[kind];
+    }),
+    openSettings: jest.fn(async () => {}),
+  };
+}
+
+const freiburg = { latitude: 47.9959, longitude: 7.85222, accuracyMeters: 2000 };
+
+export function createFakeCoreServices({
+  locale = 'en-GB',
+  now = '2027-05-14T10:00',
+  timeZone = 'Europe/London',
+} = {}) {
+  const preferences = {
+    localeTags: [locale],
+    uses24HourClock: true,
+    usesMetricSystem: true,
+    fontScale: 1,
+  };
+  return {
+    clock: createFakeClock(now, timeZone),
+    device: { preferences, getPreferences: () => ({ ...preferences }) },
+    storage: createFakeStorage(),
+    permissions: createFakePermissions(),
+    location: { getCoarsePosition: jest.fn(async () => freiburg) },
+    links: { openUrl: jest.fn(async () => {}) },
+  };
+}

@@ -1,0 +1,3 @@
+export function createFakeEntitlementServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeIdentificationServices(_core) {
+  return {};
+}

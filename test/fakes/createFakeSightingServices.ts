@@ -1,0 +1,3 @@
+export function createFakeSightingServices(_core) {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function createFakeSummaryServices(_core) {
+  return {};
+}
