@@ -12,12 +12,12 @@ import { Highlight } from './drawing/Highlight';
 import { Person } from './drawing/Person';
 
 const LIGHT_PALETTE = {
-  normal: { skin: '#CBD8C8', hair: '#6F8875', shorts: '#A9BDA9', contour: '#8AA08E' },
-  selected: { skin: '#2B7450', hair: '#123524', shorts: '#1F5A3D', contour: '#BFE0CA' },
+  normal: { skin: '#CBD8C8', hair: '#6F8875', clothes: '#A9BDA9', contour: '#8AA08E' },
+  selected: { skin: '#2B7450', hair: '#123524', clothes: '#1F5A3D', contour: '#BFE0CA' },
 };
 const DARK_PALETTE = {
-  normal: { skin: '#4F6657', hair: '#31443A', shorts: '#3E5346', contour: '#809888' },
-  selected: { skin: '#9BDAB1', hair: '#3F8059', shorts: '#8FD0A6', contour: '#2F6A47' },
+  normal: { skin: '#4F6657', hair: '#31443A', clothes: '#3E5346', contour: '#809888' },
+  selected: { skin: '#9BDAB1', hair: '#3F8059', clothes: '#7BC396', contour: '#2F6A47' },
 };
 
 interface BodyFigureProps extends IllustrationProps {

@@ -3,11 +3,11 @@ import { Circle, ClipPath, Defs, G } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 import { Canvas, type IllustrationProps } from './drawing/Canvas';
 import { Line } from './drawing/Line';
+import { palette } from './drawing/palette';
 import { useSvgId } from './drawing/useSvgId';
 import { getTickAppearance, type TickAppearance } from './tick/appearance';
 import { HardTick } from './tick/HardTick';
 
-const MARKER_COLOR = '#1F5A3D';
 const RULER = 'M46 -30V30M46 -30H38M46 -15H41M46 0H38M46 15H41M46 30H38';
 
 interface Detail {
@@ -67,7 +67,7 @@ export const KeyIllustration = memo(function KeyIllustration({
           <HardTick appearance={appearance} />
         </G>
       </G>
-      {hasRuler && <Line d={RULER} color={MARKER_COLOR} />}
+      {hasRuler && <Line d={RULER} color={palette.forest} />}
       <Circle r={62} fill="none" stroke="#CDBF9C" strokeWidth={2} />
     </Canvas>
   );

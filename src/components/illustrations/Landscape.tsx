@@ -12,7 +12,8 @@ const LIGHT_PALETTE = {
   farHill: '#35775A',
   middleHill: '#296748',
   nearHill: '#1E5438',
-  backFrond: '#5FA070',
+  backFrond: '#4B8F63',
+  middleFrond: '#143D29',
   frontFrond: '#0D2B1D',
 };
 const DARK_PALETTE: typeof LIGHT_PALETTE = {
@@ -23,6 +24,7 @@ const DARK_PALETTE: typeof LIGHT_PALETTE = {
   middleHill: '#1A4531',
   nearHill: '#133625',
   backFrond: '#3E7A55',
+  middleFrond: '#0B2317',
   frontFrond: '#06150E',
 };
 
@@ -55,9 +57,9 @@ export const Landscape = memo(function Landscape({
       </Defs>
       <Rect width={width} height={height} fill={`url(#${skyId})`} />
       <G transform={`translate(${width} ${height}) scale(${scale})`}>
-        <Circle cx={-72} cy={-148} r={88} fill={palette.glow} opacity={0.05} />
-        <Circle cx={-72} cy={-148} r={60} fill={palette.glow} opacity={0.09} />
-        <Circle cx={-72} cy={-148} r={36} fill={palette.sun} />
+        <Circle cx={-70} cy={-152} r={88} fill={palette.glow} opacity={0.05} />
+        <Circle cx={-70} cy={-152} r={60} fill={palette.glow} opacity={0.09} />
+        <Circle cx={-70} cy={-152} r={36} fill={palette.sun} />
         <Path
           d="M-330 -40C-230 -48 -190 -104 -130 -116C-90 -124 -50 -112 0 -142V0H-330Z"
           fill={palette.farHill}
@@ -66,12 +68,13 @@ export const Landscape = memo(function Landscape({
           d="M-1400 -30C-700 -30 -480 -86 -330 -66C-220 -50 -130 -74 0 -104V0H-1400Z"
           fill={palette.middleHill}
         />
-        <Frond x={-96} y={-14} length={104} lean={-14} color={palette.backFrond} />
+        <Frond x={-72} y={-18} length={104} lean={-30} color={palette.backFrond} />
         <Path
           d="M-1400 -24C-600 -20 -420 -56 -280 -40C-180 -30 -90 -42 0 -60V0H-1400Z"
           fill={palette.nearHill}
         />
-        <Frond x={-16} y={-4} length={196} lean={-1} color={palette.frontFrond} />
+        <Frond x={-44} y={18} length={130} lean={-42} color={palette.middleFrond} />
+        <Frond x={2} y={20} length={216} lean={-6} color={palette.frontFrond} />
       </G>
     </Canvas>
   );

@@ -11,6 +11,7 @@ import { SoftTick } from './tick/SoftTick';
 
 export type LifeStage = 'larva' | 'nymph' | 'male' | 'female' | 'fed';
 
+const MALE_RIM_COLOR = '#85593A';
 const UNFED_CANVAS_RATIO = 2;
 const FED_CANVAS_RATIO = 1.25;
 const FED_EXTENT = getBodyLength(1) * FED_CANVAS_RATIO;
@@ -19,6 +20,7 @@ const FED_VIEW_BOX = `${-FED_EXTENT / 2} -66 ${FED_EXTENT} ${FED_EXTENT}`;
 function getStageAppearance(adult: TickAppearance, stage: LifeStage): TickAppearance {
   if (stage === 'larva' || stage === 'nymph')
     return getImmatureAppearance(adult, stage === 'larva');
+  if (stage === 'male') return { ...adult, bodyColor: MALE_RIM_COLOR };
   return stage === 'fed' ? { ...adult, bodyColor: FED_COLOR } : adult;
 }
 

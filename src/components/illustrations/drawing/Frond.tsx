@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { createFrondPath } from './createFrondPath';
 
-const LOBED_PATH = createFrondPath({ bend: 0.55, pairCount: 12, lobeCount: 8 });
-const SMOOTH_PATH = createFrondPath({ bend: 0.55, pairCount: 9, lobeCount: 1 });
+const LOBED_PATH = createFrondPath({ bend: 0.95, pairCount: 14, lobeCount: 10 });
+const SMOOTH_PATH = createFrondPath({ bend: 0.6, pairCount: 10, lobeCount: 1 });
 /** Below this length, lobes are too small to see. */
 const MINIMUM_LOBED_LENGTH = 90;
 

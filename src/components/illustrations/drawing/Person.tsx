@@ -31,24 +31,26 @@ const HEAD =
   'M0 9C12 9 18 17 18 29C22 28 22 39 17 41C15 51 8 58 0 58S-15 51 -17 41C-22 39 -22 28 -18 29C-18 17 -12 9 0 9Z';
 const SHORTS =
   'M-31 181Q0 187 31 181C34 192 36.4 205 36.2 219Q18 226 2.6 225Q2 216 0 216T-2.6 225Q-18 226 -36.2 219C-36.4 205 -34 192 -31 181Z';
+const VEST =
+  'M-24 75L-17 72C-14 94 14 94 17 72L24 75C23 96 26 108 31.4 116C30.5 132 28 146 28 156Q28.4 168 30.6 177Q0 183 -30.6 177Q-28.4 168 -28 156C-28 146 -30.5 132 -31.4 116C-26 108 -23 96 -24 75Z';
 const EYES = createDotsPath('-7,34 7,34', 1.5);
 const SIDES = {
   front: {
-    hair: 'M-18 32C-23 16 -14 5 0 5S23 16 18 32C17 26 14 22 10 19C2 24 -8 23 -14 23Q-17 27 -18 32Z',
+    hair: 'M-19 37C-26 18 -15 4 0 4S26 18 19 37C17 29 13 23 8 19C2 26 -8 27 -15 28Q-18 32 -19 37Z',
     contours:
-      'M-5 81Q-14 78 -23 80M5 81Q14 78 23 80M0 163V166M-23 289Q-19 293 -14 290M23 289Q19 293 14 290M-9 55Q0 62 9 55M-4 47Q0 50 4 47M0.5 37L-1 42H1',
+      'M-4 79L-12 77M4 79L12 77M-23 289Q-19 293 -14 290M23 289Q19 293 14 290M-9 55Q0 62 9 55M-4 47Q0 50 4 47M0.5 37L-1 42H1',
   },
   back: {
-    hair: 'M-18 32C-23 16 -14 5 0 5S23 16 18 32C17 42 12 50 0 50S-17 42 -18 32Z',
+    hair: 'M-19 35C-26 18 -15 4 0 4S26 18 19 35C17 45 12 51 0 51S-17 45 -19 35Z',
     contours:
-      'M0 84V168M-11 96Q-10 112 -21 118M11 96Q10 112 21 118M-24 287H-13M24 287H13M-46 149Q-49 152 -53 149M46 149Q49 152 53 149M-15 370V383M15 370V383M0 198V214',
+      'M0 96V166M-11 100Q-10 114 -20 119M11 100Q10 114 20 119M-24 287H-13M24 287H13M-46 149Q-49 152 -53 149M46 149Q49 152 53 149M-15 370V383M15 370V383M0 198V214',
   },
 };
 
 export interface PersonColors {
   skin: string;
   hair: string;
-  shorts: string;
+  clothes: string;
   contour: string;
 }
 
@@ -64,7 +66,7 @@ export function Person({ view, colors }: PersonProps): ReactElement {
     <>
       <Path d={BODY} fill={colors.skin} />
       <Path d={FINGERS + HEAD} fill={colors.skin} />
-      <Path d={SHORTS} fill={colors.shorts} />
+      <Path d={VEST + SHORTS} fill={colors.clothes} />
       <Path d={view === 'front' ? hair + EYES : hair} fill={colors.hair} />
       <Line d={contours} color={colors.contour} width={1.3} />
     </>

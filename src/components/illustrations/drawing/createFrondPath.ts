@@ -10,7 +10,7 @@ interface FrondShape {
 
 const STALK_LENGTH = 18;
 const BLADE_LENGTH = 82;
-const LONGEST_LEAFLET = 33;
+const LONGEST_LEAFLET = 27;
 
 function createLeafletPath(
   base: Point,
@@ -33,15 +33,15 @@ function createLeafletPath(
     Array.from({ length: lobeCount }, (_, index) => {
       const start = index / lobeCount;
       const step = 1 / lobeCount;
-      const height = side * halfWidth * (1.5 - 1.15 * start);
+      const height = side * halfWidth * 1.55 * (1 - start) ** 0.6;
       return [
         getEdgePoint(start + step * 0.3, height),
         getEdgePoint(start + step * 1.5, height),
-        getEdgePoint(start + step, height * 0.16),
+        getEdgePoint(start + step, height * 0.3),
       ];
     }).flat();
   const returnEdge = [formatPoint(base), ...createEdge(1)].reverse();
-  const tip = `Q${getEdgePoint(1.14, 0)} ${returnEdge[0]}`;
+  const tip = `Q${getEdgePoint(1 + 2 / lobeCount, 0)} ${returnEdge[0]}`;
   return `M${formatPoint(base)}C${createEdge(-1).join(' ')}${tip}C${returnEdge.slice(1).join(' ')}Z`;
 }
 
@@ -52,17 +52,26 @@ export function createFrondPath({ bend, pairCount, lobeCount }: FrondShape): str
   for (let index = 0; index < pairCount; index += 1) {
     const progress = index / pairCount;
     const heading = -Math.PI / 2 + bend * progress;
-    const spacing = (BLADE_LENGTH / pairCount) * (1.4 - 0.9 * progress);
-    const length = LONGEST_LEAFLET * (1 - progress * 0.92);
-    const lobes = Math.ceil(lobeCount * (1 - progress));
+    const spacing = (BLADE_LENGTH / pairCount) * (1.45 - 0.95 * progress);
+    const length = LONGEST_LEAFLET * (1 - progress) ** 1.1 + 1.5;
+    const lobes = progress > 0.75 ? 1 : Math.ceil(lobeCount * (1 - progress * 0.8));
     for (const side of [-1, 1]) {
-      const angle = heading + side * (1.36 - 0.5 * progress);
-      paths.push(createLeafletPath(node, angle, length, spacing * 0.4, lobes, -side * 0.2));
+      const angle = heading + side * (1.08 - 0.2 * progress);
+      paths.push(
+        createLeafletPath(
+          node,
+          angle,
+          length,
+          spacing * (0.4 - 0.1 * progress),
+          lobes,
+          side * 0.16,
+        ),
+      );
     }
     const nextNode = movePoint(node, heading, spacing);
     paths.push(createCapsulePath(node, nextNode, 0.8 - 0.5 * progress, 0.75 - 0.5 * progress));
     if (index === pairCount - 1) {
-      paths.push(createLeafletPath(node, heading, spacing * 2, spacing * 0.4, 1, 0));
+      paths.push(createLeafletPath(node, heading, spacing * 1.8, spacing * 0.25, 1, 0));
     }
     node = nextNode;
   }

@@ -35,10 +35,10 @@ export function FoldedMap({ transform }: ObjectProps): ReactElement {
       <Path d="M-60 -34L-20 -44L20 -34L60 -44V36L20 46L-20 36L-60 46Z" fill={palette.paper} />
       <Path
         d="M-60 6C-44 -4 -34 -20 -20 -20V-44L-60 -34ZM20 46L60 36V0C42 6 36 24 20 26Z"
-        fill={palette.mint}
+        fill={palette.leaf}
       />
       <Line d="M-48 41C-36 18 -14 26 0 6S36 -12 48 -39" color={palette.water} width={4} />
-      <Path d="M-20 -44L20 -34V46L-20 36Z" fill={palette.ink} opacity={0.09} />
+      <Path d="M-20 -44L20 -34V46L-20 36Z" fill={palette.wood} opacity={0.22} />
     </G>
   );
 }

@@ -18,8 +18,9 @@ export function NoBitesScene(): ReactElement {
       <Path d="M10 50H22V72L16 66L10 72Z" fill={palette.amber} />
       <Rect x={-44} y={-58} width={86} height={110} rx={8} fill={palette.green} />
       <Path d="M-32 -58V52H-36Q-44 52 -44 44V-50Q-44 -58 -36 -58Z" fill={palette.forest} />
-      <Circle cx={12} cy={-20} r={15} fill={palette.sun} />
-      <Frond x={-2} y={38} length={78} lean={1} color={palette.paper} />
+      <Circle cx={5} cy={-10} r={26} fill={palette.sun} />
+      <Frond x={-9} y={22} length={56} lean={12} color={palette.forest} />
+      <Line d="M-12 34H22" color={palette.mint} width={3} />
     </G>
   );
 }
@@ -113,8 +114,8 @@ export function PrivacyScene(): ReactElement {
 export function WelcomeScene(): ReactElement {
   return (
     <>
-      <Circle cx={16} cy={-20} r={36} fill={palette.sun} />
-      <Frond x={-16} y={74} length={140} lean={2} color={palette.green} />
+      <Circle cx={6} cy={-10} r={46} fill={palette.sun} />
+      <Frond x={-26} y={76} length={140} lean={6} color={palette.green} />
     </>
   );
 }

@@ -11,11 +11,11 @@ const RIGHT_LEGS =
 
 /** Skin in cross-section. `lift` raises it to a peak under a pulled tick. */
 export function Skin({ lift = 0 }: { lift?: number }): ReactElement {
-  const surface = `M-220 12Q-130 0 -56 0C-24 0 -12 ${-lift * 0.3} 0 ${-lift}C12 ${-lift * 0.3} 24 0 56 0Q130 0 220 12`;
+  const surface = `M-240 12Q-130 0 -56 0C-24 0 -12 ${-lift * 0.3} 0 ${-lift}C12 ${-lift * 0.3} 24 0 56 0Q130 0 240 12`;
   return (
     <>
-      <Path d={`${surface}V60H-220Z`} fill={palette.skin} />
-      <Path d="M-220 38Q-110 22 0 27T220 36V60H-220Z" fill={palette.skinShade} opacity={0.4} />
+      <Path d={`${surface}V60H-240Z`} fill={palette.skin} />
+      <Path d="M-240 38Q-110 22 0 27T240 36V60H-240Z" fill={palette.skinShade} opacity={0.4} />
       <Path
         d={`M-22 ${-lift * 0.15}L0 ${-lift}L22 ${-lift * 0.15}C18 22 -18 22 -22 ${-lift * 0.15}Z`}
         fill={palette.irritation}

@@ -15,17 +15,17 @@ import { Drop } from './tools';
 const PERSON_COLORS = {
   skin: '#D9A67E',
   hair: '#4A3022',
-  shorts: palette.green,
+  clothes: palette.leaf,
   contour: '#AC724C',
 };
 /** Armpits and groin from the front; hairline, ears and backs of the knees from behind. */
 const FRONT_MARKERS = createDotsPath('-33,114 33,114 0,206 0,162', 12);
 const BACK_MARKERS = createDotsPath('0,56 -21,32 21,32 -19,287 19,287 0,200', 12);
 const FOAM =
-  createDotsPath('140,92 160,84 180,94 160,106', 15) +
-  createDotsPath('126,106 194,108 144,114 178,116', 9);
+  createDotsPath('128,122 150,112 172,114 194,124 160,128', 15) +
+  createDotsPath('110,128 210,130 140,136 180,138', 9);
 const BUBBLES =
-  createDotsPath('72,62 250,74', 10) + createDotsPath('88,34 234,42 62,98 262,108', 5);
+  createDotsPath('52,56 266,62', 10) + createDotsPath('70,30 250,32 40,124 282,126', 5);
 
 export function GlovesScene(): ReactElement {
   return (
@@ -77,12 +77,17 @@ export function FragmentScene(): ReactElement {
 export function CleanScene(): ReactElement {
   return (
     <>
-      <OpenHand transform="translate(204 152) rotate(-22) scale(-1.05 1.05)" />
-      <OpenHand transform="translate(116 152) rotate(22) scale(1.05)" />
+      <OpenHand transform="translate(210 156) rotate(1) scale(-1.05 1.05)" />
+      <OpenHand transform="translate(110 156) rotate(-1) scale(1.05)" />
       <Path d={FOAM} fill={palette.paper} />
       <Path d={BUBBLES} fill={palette.ice} stroke={palette.water} strokeWidth={1.5} />
-      <Drop transform="translate(160 18) scale(1.2)" color={palette.water} />
-      <Line d="M136 88Q138 83 143 83M172 104Q177 104 179 99" color={palette.water} width={1.5} />
+      <Drop transform="translate(160 24) scale(1.5)" color={palette.water} />
+      <Drop transform="translate(160 52) scale(1.1)" color={palette.water} />
+      <Line
+        d="M143 112Q145 107 150 107M174 130Q179 130 181 125"
+        color={palette.water}
+        width={1.5}
+      />
     </>
   );
 }

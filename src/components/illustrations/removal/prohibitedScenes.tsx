@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Circle, G, Path } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 import { Line } from '../drawing/Line';
 import { palette } from '../drawing/palette';
 import { AttachedTick, Skin } from './bite';
@@ -9,11 +9,11 @@ import { Drop, DropperBottle, GrippedTick, ProhibitionSign } from './tools';
 function ProhibitedScene({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
-      <G transform="translate(150 142)">
+      <G transform="translate(134 138) scale(0.82)">
         <Skin />
         {children}
       </G>
-      <ProhibitionSign transform="translate(58 62) scale(0.48)" />
+      <ProhibitionSign />
     </>
   );
 }
@@ -39,15 +39,14 @@ export function BurnScene(): ReactElement {
 export function OilScene(): ReactElement {
   return (
     <ProhibitedScene>
-      <AttachedTick />
       <Path
         d="M-46 1C-30 -4 -30 -20 -28 -46C-26 -86 26 -86 28 -46C30 -20 30 -4 46 1Z"
         fill={palette.sun}
-        opacity={0.55}
       />
-      <DropperBottle transform="translate(16 -106) rotate(84)" color={palette.amber} />
-      <Drop transform="translate(10 -90)" color={palette.amber} />
-      <Drop transform="translate(78 -112) scale(1.4)" color={palette.amber} />
+      <AttachedTick />
+      <DropperBottle transform="translate(22 -78) rotate(70) scale(0.85)" color={palette.amber} />
+
+      <Drop transform="translate(71 -96)" color={palette.amber} />
     </ProhibitedScene>
   );
 }
@@ -61,7 +60,6 @@ export function SqueezeScene(): ReactElement {
       <AttachedTick />
       <PinchingHand transform="translate(6 -58) rotate(-32)" />
       <Line d="M-30 -60L-41 -64M-24 -73L-32 -81" color={palette.ink} width={2.5} />
-      <Circle cy={14} r={2} fill={palette.wood} />
     </ProhibitedScene>
   );
 }

@@ -33,7 +33,7 @@ export function PullScene(): ReactElement {
 
 export function HookScene(): ReactElement {
   return (
-    <G transform="translate(136 142)">
+    <G transform="translate(126 142)">
       <Skin />
       <Path d="M-16 -9Q6 -13 28 -12L34 -4L-16 -7Z" fill={palette.forest} />
       <AttachedTick />
@@ -41,11 +41,11 @@ export function HookScene(): ReactElement {
         d="M-20 -3Q0 -8 26 -9C40 -10 44 -20 44 -34V-66H52V-32C52 -10 44 -1 26 -1H-20Z"
         fill={palette.green}
       />
-      <Line d="M26 -104C8 -99 14 -88 44 -87" color={palette.forest} width={4.5} />
+      <Line d="M34 -106C4 -103 8 -88 44 -87" color={palette.forest} width={4.5} />
       <Rect x={41} y={-128} width={14} height={68} rx={7} fill={palette.green} />
       <Line d="M45 -118H51M45 -111H51M45 -104H51" color={palette.mint} width={1.6} />
-      <Arrow d="M40 -87C80 -85 92 -98 70 -105M81 -111L69 -105L74 -96" />
-      <Arrow d="M-44 -9H-76M-67 -18L-77 -9L-67 0" />
+      <Arrow d="M40 -87C62 -86 78 -90 82 -104M71 -100L83 -106L88 -94" />
+      <Arrow d="M104 -18H68M77 -27L67 -18L77 -9" />
     </G>
   );
 }
@@ -107,7 +107,7 @@ export function CreamScene(): ReactElement {
         fill={palette.paper}
       />
       <Path d="M-82 1C-84 -20 -74 -32 -64 -33S-44 -20 -46 0Z" fill={palette.paper} />
-      <AttachedTick transform="scale(0.38)" bodyColor="#AD8450" />
+      <AttachedTick transform="scale(0.4)" bodyColor="#AD8450" />
       <AttachedTick transform="translate(-64 0) scale(0.32)" bodyColor="#AD8450" />
       <G transform="translate(20 -52) rotate(58)">
         <Rect x={-6} y={-12} width={12} height={13} rx={2} fill={palette.steelShade} />

@@ -85,13 +85,11 @@ export function Arrow({ d }: { d: string }): ReactElement {
 }
 
 /** The sign that marks a scene as something not to do. */
-export function ProhibitionSign({ transform }: { transform: string }): ReactElement {
+export function ProhibitionSign(): ReactElement {
   return (
-    <G transform={transform}>
-      <Line d="M-52 -52L52 52" color={palette.paper} width={12} />
-      <Circle r={76} fill="none" stroke={palette.paper} strokeWidth={12} />
-      <Circle r={76} fill="none" stroke={palette.ink} strokeWidth={7} />
-      <Line d="M-53 -53L53 53" color={palette.ink} width={7} />
+    <G transform="translate(160 90)">
+      <Circle r={78} fill="none" stroke={palette.ink} strokeWidth={7} />
+      <Line d="M-55 -55L55 55" color={palette.ink} width={7} />
     </G>
   );
 }

@@ -31,8 +31,8 @@ function createBandPath(joints: Point[]): string {
   return SEGMENT_RADII.slice(0, -1)
     .map((radius, index) => {
       const end = getVertex(joints, index + 1);
-      const start = interpolatePoint(getVertex(joints, index), end, 0.88);
-      return createCapsulePath(start, end, radius * 0.8, radius * 0.8);
+      const start = interpolatePoint(getVertex(joints, index), end, 0.8);
+      return createCapsulePath(start, end, radius * 0.9, radius);
     })
     .join('');
 }

@@ -37,7 +37,7 @@ const GENUS_APPEARANCES: Record<HardTickGenus, TickAppearance> = {
   Amblyomma: {
     bodyColor: '#7E4526', shieldColor: '#4F2817', legColor: '#6F3D21', halfWidth: 27, legScale: 1.04,
     mouthparts: 'veryLong', shieldShape: 'angular', hasFestoons: true, hasEyes: true,
-    ornament: 'streaked', legBandColor: '#D9B67F',
+    ornament: 'streaked', legBandColor: '#BE935A',
   },
   Rhipicephalus: {
     bodyColor: '#96522F', shieldColor: '#652F1B', legColor: '#8E4E2A', halfWidth: 20, legScale: 0.95,
@@ -48,9 +48,9 @@ const GENUS_APPEARANCES: Record<HardTickGenus, TickAppearance> = {
     mouthparts: 'flared', shieldShape: 'oval', hasFestoons: true, hasEyes: false,
   },
   Hyalomma: {
-    bodyColor: '#4F2D20', shieldColor: '#291813', legColor: '#9A4C22', halfWidth: 22, legScale: 1.12,
+    bodyColor: '#4F2D20', shieldColor: '#291813', legColor: '#6E3018', halfWidth: 22, legScale: 1.12,
     mouthparts: 'long', shieldShape: 'angular', hasFestoons: true, hasEyes: true,
-    legBandColor: '#F7E2B0',
+    legBandColor: '#DDA855',
   },
   Bothriocroton: {
     bodyColor: '#75573A', shieldColor: '#55311E', legColor: '#6B4428', halfWidth: 29, legScale: 0.92,
@@ -83,6 +83,7 @@ const SPECIES_DIFFERENCES: Record<string, Partial<TickAppearance>> = {
     ornamentColor: '#FFFBEE', legBandColor: undefined,
   },
   'amblyomma-maculatum': { bodyColor: '#653622', halfWidth: 24, ornamentColor: '#E9E5D8' },
+  'amblyomma-mixtum': { bodyColor: '#74502F', ornamentColor: '#D9B39A', halfWidth: 26 },
   'amblyomma-sculptum': { bodyColor: '#8A5A30', ornamentColor: '#DDBC90' },
   'amblyomma-aureolatum': { bodyColor: '#8C5F2B', ornamentColor: '#E8BE55', halfWidth: 24 },
   'amblyomma-ovale': { bodyColor: '#65402A', ornamentColor: '#CFA76B', halfWidth: 22 },
@@ -90,7 +91,7 @@ const SPECIES_DIFFERENCES: Record<string, Partial<TickAppearance>> = {
   'amblyomma-triguttatum': { bodyColor: '#5C3324', ornament: 'spot', ornamentColor: '#E4D6B0' },
   'haemaphysalis-longicornis': { bodyColor: '#9B5029', shieldColor: '#7A371C', legColor: '#9C5A2C' },
   'haemaphysalis-flava': { bodyColor: '#C39850', shieldColor: '#A0702F', legColor: '#A97B39' },
-  'hyalomma-lusitanicum': { bodyColor: '#693B25', legColor: '#A8622F', halfWidth: 23.5 },
+  'hyalomma-lusitanicum': { bodyColor: '#693B25', legColor: '#86441F', halfWidth: 23.5 },
 };
 
 export function getTickAppearance(genus: HardTickGenus, speciesId = ''): TickAppearance {
