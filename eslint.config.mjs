@@ -35,6 +35,14 @@ const iteratorHelperSelector =
   'CallExpression[callee.property.name=/^(map|filter|reduce|some|every|find|flatMap|forEach|take|drop|toArray)$/]' +
   '[callee.object.callee.property.name=/^(keys|values|entries)$/][callee.object.arguments.length=0]';
 
+const textAttribute =
+  'JSXAttribute[name.name=/^(aria-label|hint|placeholder|subtitle|title|message|.*[lL]abel)$/]';
+const literalTextSelectors = [
+  `${textAttribute} > Literal`,
+  `${textAttribute} > JSXExpressionContainer > Literal`,
+  'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
+];
+
 /** Libraries that need a phone. Only adapters in a native/ directory import them. */
 const phoneLibraries = [
   '@dr.pogodin/react-native-fs',
@@ -105,13 +113,7 @@ export default [
       'import-x/resolver-next': [createTypeScriptImportResolver()],
     },
     rules: {
-      'i18next/no-literal-string': [
-        'error',
-        {
-          mode: 'jsx-only',
-          'jsx-attributes': { include: ['aria-label', 'label', 'title', 'message', 'placeholder'] },
-        },
-      ],
+      'i18next/no-literal-string': ['error', { mode: 'jsx-text-only' }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-restricted-paths': ['error', { zones: importZones }],
       'no-restricted-globals': [
@@ -127,6 +129,7 @@ export default [
       'no-restricted-syntax': [
         'error',
         { selector: iteratorHelperSelector, message: 'Hermes has no iterator helpers.' },
+        ...literalTextSelectors.map((selector) => ({ selector, message: 'Use a translation.' })),
       ],
     },
   },

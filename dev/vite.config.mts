@@ -1,5 +1,6 @@
+import { require } from 'tsx/cjs/api';
 import { defineConfig, type Plugin } from 'vite';
-import { startDevApi } from './api/startDevApi';
+import type * as DevApi from './api/startDevApi.ts';
 
 // The .web extensions select the libraries' own web files. The app has none.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -8,11 +9,12 @@ const moduleTypes = { '.js': 'jsx' } as const;
 
 /** Runs the sightings API for as long as the preview is served, at /api. */
 function serveSightingsApi(): Plugin {
-  let api: Awaited<ReturnType<typeof startDevApi>>;
+  let api: Awaited<ReturnType<typeof DevApi.startDevApi>>;
   return {
     name: 'sightings-api',
     apply: 'serve',
     async config() {
+      const { startDevApi }: typeof DevApi = require('./api/startDevApi.ts', import.meta.url);
       api = await startDevApi();
       const rewrite = (path: string): string => path.replace(/^\/api/, '');
       return { server: { proxy: { '^/api/(cells|reports)': { target: api.url, rewrite } } } };
