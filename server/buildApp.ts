@@ -27,6 +27,19 @@ export interface AppOptions {
   getNow?: () => DateTime<true>;
 }
 
+/** `app.close()` ends only idle connections, and would wait for the others' keep-alive timeout. */
+function disableKeepAliveOnClose(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', async (_request, reply) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+  });
+}
+
 /** The HTTP API over any ReportStore. It has no logger, because no request may be logged. */
 export async function buildApp({
   store,
@@ -41,7 +54,8 @@ export async function buildApp({
     trustProxy: trustedProxies ?? false,
   });
   app.setErrorHandler(sendError);
-  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  disableKeepAliveOnClose(app);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerRateLimit(app);
 
   const getRouteOptions = (max: number, timeWindow: string) => ({

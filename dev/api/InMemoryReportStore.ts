@@ -9,7 +9,7 @@ import {
 } from '../../src/data/sightings/contract/grid';
 import type { CellsQuery } from '../../src/data/sightings/contract/schemas';
 
-function createCellFilter({ bbox, gridLevel }: CellsQuery): (cell: CellIndex) => boolean {
+export function createCellFilter({ bbox, gridLevel }: CellsQuery): (cell: CellIndex) => boolean {
   const rangesByRow = groupBy(getCellRanges(bbox, gridLevel), (range) => range.latIndex);
   return ({ latIndex, lonIndex }) =>
     (rangesByRow.get(latIndex) ?? []).some(

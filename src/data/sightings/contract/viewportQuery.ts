@@ -20,7 +20,7 @@ interface LevelLimits {
 
 const FINEST_LEVEL_LIMITS: LevelLimits = { blockSize: 46, maxViewportSize: 46, maxCellCount: 9200 };
 // A coarse cell takes more bytes, because it carries a mean position.
-const COARSE_LEVEL_LIMITS: LevelLimits = { blockSize: 12, maxViewportSize: 48, maxCellCount: 3300 };
+const COARSE_LEVEL_LIMITS: LevelLimits = { blockSize: 12, maxViewportSize: 48, maxCellCount: 3000 };
 
 const WORLD_QUERY: CellsQuery = {
   bbox: { south: -90, west: -180, north: 90, east: 180 },
@@ -46,9 +46,8 @@ function roundToBlocks(viewport: BoundingBox, blockHeight: number): BoundingBox 
   const south = Math.max(Math.floor(viewport.south / blockHeight) * blockHeight, -90);
   const north = Math.min((Math.floor(viewport.north / blockHeight) + 1) * blockHeight, 90);
 
-  // A whole number of blocks circles the globe, each as wide as it is high at the poleward edge.
-  const polewardScale = getLongitudeScale(Math.max(Math.abs(south), Math.abs(north)));
-  const blockCount = Math.max(Math.floor((360 * polewardScale) / blockHeight), 1);
+  // A whole number of blocks circles the globe, each as wide as it is high at the centre latitude.
+  const blockCount = Math.floor((360 * getLongitudeScale((south + north) / 2)) / blockHeight);
   const blockWidth = 360 / blockCount;
   const westOffset = wrapLongitude(viewport.west) + 180;
   const startIndex = Math.floor(westOffset / blockWidth);
