@@ -1,8 +1,8 @@
 import type { DataServices } from '../../src/data/services';
-import { defaultSettings, SETTINGS_KEY } from '../../src/data/settings/settingsRecord';
+import { cacheEntitlement, prepareStoreAccount } from '../storeAccount';
 
 /** Past the first launch, with premium and an empty bite log. */
-export async function prepareScenario({ storage }: DataServices): Promise<void> {
-  const settings = { ...defaultSettings, hasAcceptedDisclaimer: true };
-  await storage.setItem(SETTINGS_KEY, JSON.stringify(settings));
+export async function prepareScenario(services: DataServices): Promise<void> {
+  await prepareStoreAccount(services, { ownedKind: 'lifetime' });
+  await cacheEntitlement(services, 'lifetime');
 }

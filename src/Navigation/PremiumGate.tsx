@@ -1,5 +1,25 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { selectAccess } from '../data/entitlement/entitlementSlice';
+import { useAppSelector } from '../hooks/useStore';
+import { useStoreTransaction } from '../hooks/premium/useStoreTransaction';
+import { AccessCheckScreen } from '../screens/paywall/AccessCheckScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { RestoredSheet } from '../screens/paywall/RestoredSheet';
 
-export function PremiumGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+/** Shows the paywall in place of a premium screen. */
+export function PremiumGate({ children }: { children: ReactNode }): ReactElement {
+  const access = useAppSelector(selectAccess);
+  // The transaction outlives the paywall, which a successful restore unmounts.
+  const transaction = useStoreTransaction();
+  return (
+    <>
+      {access === 'granted' && children}
+      {access === 'undecided' && <AccessCheckScreen />}
+      {access === 'denied' && <PaywallScreen transaction={transaction} />}
+      <RestoredSheet
+        isVisible={transaction.status === 'restored'}
+        onClose={transaction.clearStatus}
+      />
+    </>
+  );
 }

@@ -1,1 +1,5 @@
-export type EntitlementServices = object;
+import type { Entitlements } from './entitlements';
+
+export interface EntitlementServices {
+  entitlements: Entitlements;
+}

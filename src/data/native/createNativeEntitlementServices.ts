@@ -1,5 +1,7 @@
 import type { EntitlementServices } from '../entitlement/entitlementServices';
+import { createStoreEntitlements } from './createStoreEntitlements';
+import NativeStoreBilling from './specs/NativeStoreBilling';
 
 export function createNativeEntitlementServices(): EntitlementServices {
-  return {};
+  return { entitlements: createStoreEntitlements(NativeStoreBilling) };
 }

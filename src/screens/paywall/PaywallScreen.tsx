@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { LightStatusBar } from '../../components/LightStatusBar';
+import type { StoreTransaction } from '../../hooks/premium/useStoreTransaction';
+import type { AppNavigation } from '../../Navigation/routes';
+import { BenefitList } from './BenefitList';
+import { FirstAidLinks } from './FirstAidLinks';
+import { HeroLayout } from './HeroLayout';
+import { PaywallToolbar } from './PaywallToolbar';
+import { PurchaseSection } from './PurchaseSection';
+import { TransactionNotice } from '../../components/premium/TransactionNotice';
+
+const HERO_HEIGHT = 200;
+
+export function PaywallScreen({ transaction }: { transaction: StoreTransaction }): ReactElement {
+  const { t } = useTranslation('paywall');
+  const navigation = useNavigation<AppNavigation>();
+  return (
+    <HeroLayout heroHeight={HERO_HEIGHT} toolbar={<PaywallToolbar />}>
+      <LightStatusBar />
+      <BenefitList />
+      <PurchaseSection transaction={transaction} />
+      <TransactionNotice status={transaction.status} />
+      <View style={styles.links}>
+        <Button
+          isCompact
+          variant="plain"
+          label={t('restore')}
+          isLoading={transaction.status === 'restoring'}
+          onPress={transaction.startRestore}
+        />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('termsLink')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('privacyLink')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </View>
+      <FirstAidLinks />
+    </HeroLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -6 },
+});

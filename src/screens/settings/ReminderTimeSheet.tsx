@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Chip } from '../../components/Chip';
+import { Notice } from '../../components/Notice';
+import { SaveFailedNotice } from '../../components/SaveFailedNotice';
+import { Sheet, type SheetProps } from '../../components/Sheet';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
+import { selectSettings } from '../../data/settings/settingsSlice';
+import { updateSettings } from '../../data/settings/settingsThunks';
+import { spacing } from '../../data/theme/layout';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useContentWidth } from '../../hooks/useContentWidth';
+import { useFormatters } from '../../hooks/useFormatters';
+import { usePermission } from '../../hooks/usePermission';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+
+const hours = Array.from({ length: 24 }, (_, hour) => hour);
+/** Fits "10:00 PM" at the default text size. */
+const MIN_CELL_WIDTH = 108;
+
+/** Offers whole hours. The system's time picker would accept minutes that are then discarded. */
+export function ReminderTimeSheet({
+  isVisible,
+  onClose,
+}: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const dispatch = useAppDispatch();
+  const { fontScale } = useTheme();
+  const { formatHour } = useFormatters();
+  const { reminderHour } = useAppSelector(selectSettings);
+  const permission = usePermission('notifications');
+  const columnCount = Math.max(
+    1,
+    Math.floor((useContentWidth() + spacing.sm) / (MIN_CELL_WIDTH * fontScale)),
+  );
+  const save = useAsyncAction(async (hour: number) => {
+    await dispatch(updateSettings({ reminderHour: hour }));
+    onClose();
+  });
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={t('reminder.title')}
+      onClose={onClose}
+      footer={save.hasFailed && <SaveFailedNotice />}
+    >
+      <Text variant="callout" color="textSecondary">
+        {t('reminder.message')}
+      </Text>
+      {permission.status === 'denied' && (
+        <Notice tone="warning" icon="bell-off-outline" message={t('reminder.notificationsOff')}>
+          <Button
+            isCompact
+            variant="surface"
+            label={t('common:actions.openSettings')}
+            onPress={permission.openSettings}
+          />
+        </Notice>
+      )}
+      <View role="radiogroup" aria-label={t('reminder.title')} style={styles.grid}>
+        {hours.map((hour) => (
+          <View key={hour} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+            <Chip
+              label={formatHour(hour)}
+              isSelected={hour === reminderHour}
+              onPress={() => save.run(hour)}
+            />
+          </View>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
+});
