@@ -1,6 +1,12 @@
 import type { BiteServices } from '../../src/data/bites/biteServices';
 import type { CoreServices } from '../../src/data/services';
+import { previewPhotoPicker, previewPhotoStorage } from './previewPhotos';
+import { createPreviewReminders } from './createPreviewReminders';
 
-export function createPreviewBiteServices(_core: CoreServices): BiteServices {
-  return {};
+export function createPreviewBiteServices({ clock }: CoreServices): BiteServices {
+  return {
+    photoPicker: previewPhotoPicker,
+    photoStorage: previewPhotoStorage,
+    reminders: createPreviewReminders(clock),
+  };
 }

@@ -1,5 +1,15 @@
 export type BiteRoutes = {
   Bites: undefined;
-  BiteEditor: { biteId?: string } | undefined;
+  BiteEditor:
+    | {
+        /** Edits this bite. Without it, the editor logs a new one. */
+        biteId?: string;
+        /** Starts the new bite with this bite's subject, times and country. */
+        copyFromBiteId?: string;
+        /** Starts the new bite with a photo and a genus. See `stageIdentifiedTick`. */
+        stagedTickId?: string;
+      }
+    | undefined;
   BiteDetail: { biteId: string };
+  BiteDays: { biteId: string };
 };

@@ -1,1 +1,8 @@
-export type BiteServices = object;
+import type { PhotoPicker, PhotoStorage } from '../photos/photoServices';
+import type { Reminders } from '../reminders/reminders';
+
+export interface BiteServices {
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
+  reminders: Reminders;
+}

@@ -1,0 +1,50 @@
+import {
+  CachesDirectoryPath,
+  readDir,
+  readFile,
+  TemporaryDirectoryPath,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
+import type { PhotoPicker } from '../photos/photoServices';
+
+/** Android returns the original file when it fails to scale it down. */
+const MAX_FILE_BYTES = 10_000_000;
+
+const options: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: 1600,
+  maxHeight: 1600,
+  quality: 0.8,
+};
+
+/** Where the picker writes its copies, and how it names them. */
+const temporaryFiles =
+  Platform.OS === 'ios'
+    ? { directory: TemporaryDirectoryPath, namePattern: /^[\dA-F-]{36}\.(jpg|png|gif)$/ }
+    : { directory: CachesDirectoryPath, namePattern: /^rn_image_picker_lib_temp_/ };
+
+async function deleteTemporaryFiles(): Promise<void> {
+  const files = await readDir(temporaryFiles.directory);
+  const copies = files.filter(({ name }) => temporaryFiles.namePattern.test(name));
+  await Promise.all(copies.map(({ path }) => unlink(path)));
+}
+
+export const nativePhotoPicker: PhotoPicker = {
+  async pickImage(source) {
+    const response = await (source === 'camera' ? launchCamera : launchImageLibrary)(options);
+    if (response.didCancel) return null;
+    const { uri, fileSize = 0 } = response.assets?.[0] ?? {};
+    if (!uri) throw new Error(`The picker failed with errorCode ${response.errorCode}.`);
+    const path = decodeURI(uri.replace(/^file:\/\//, ''));
+    try {
+      if (fileSize > MAX_FILE_BYTES) throw new Error(`fileSize ${fileSize} exceeds the limit.`);
+      return await readFile(path, 'base64');
+    } finally {
+      // A copy that cannot be deleted now is deleted at the next launch.
+      await Promise.allSettled([unlink(path)]);
+    }
+  },
+  deleteTemporaryFiles,
+};
