@@ -14,11 +14,11 @@ function chooseFile(source: PhotoSource): Promise<File | undefined> {
 }
 
 export const previewPhotoPicker: PhotoPicker = {
-  async pickImage(source) {
+  async pickImage(source, maxSide) {
     const file = await chooseFile(source);
     if (!file) return null;
     const image = await createImageBitmap(file);
-    const scale = Math.min(1, MAX_SIDE / Math.max(image.width, image.height));
+    const scale = Math.min(1, Math.min(maxSide, MAX_SIDE) / Math.max(image.width, image.height));
     const canvas = document.createElement('canvas');
     canvas.width = Math.round(image.width * scale);
     canvas.height = Math.round(image.height * scale);

@@ -6,18 +6,11 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import { launchCamera, launchImageLibrary, type OptionsCommon } from 'react-native-image-picker';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import type { PhotoPicker } from '../photos/photoServices';
 
 /** Android returns the original file when it fails to scale it down. */
 const MAX_FILE_BYTES = 10_000_000;
-
-const options: OptionsCommon = {
-  mediaType: 'photo',
-  maxWidth: 1600,
-  maxHeight: 1600,
-  quality: 0.8,
-};
 
 /** Where the picker writes its copies, and how it names them. */
 const temporaryFiles =
@@ -32,8 +25,14 @@ async function deleteTemporaryFiles(): Promise<void> {
 }
 
 export const nativePhotoPicker: PhotoPicker = {
-  async pickImage(source) {
-    const response = await (source === 'camera' ? launchCamera : launchImageLibrary)(options);
+  async pickImage(source, maxSide) {
+    const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+    const response = await launchPicker({
+      mediaType: 'photo',
+      maxWidth: maxSide,
+      maxHeight: maxSide,
+      quality: 0.8,
+    });
     if (response.didCancel) return null;
     const { uri, fileSize = 0 } = response.assets?.[0] ?? {};
     if (!uri) throw new Error(`The picker failed with errorCode ${response.errorCode}.`);

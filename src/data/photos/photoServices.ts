@@ -5,7 +5,7 @@ export interface PhotoPicker {
    * Resolves to the file in base64, or to null if the user cancels, and leaves no copy on disk.
    * The file may still hold metadata. Call it through `pickPhoto`.
    */
-  pickImage(source: PhotoSource): Promise<string | null>;
+  pickImage(source: PhotoSource, maxSide: number): Promise<string | null>;
   /** Deletes the copies that remain when the app is terminated during a pick. */
   deleteTemporaryFiles(): Promise<void>;
 }
