@@ -1,5 +1,6 @@
 import type { DiseaseId } from './diseaseIds';
 import type { Range } from './figures';
+import type { SpeciesId } from './species';
 
 /** How fast the first symptoms need a doctor. */
 export type Urgency = 'soon' | 'sameDay' | 'immediate' | 'emergency';
@@ -10,6 +11,8 @@ export interface DiseaseSource {
 }
 
 export interface DiseaseFacts {
+  /** A typical vector. Null for soft ticks, which no region lists as a species. */
+  vectorId: SpeciesId | null;
   /** The widest published range. Null for alpha-gal syndrome, which has no incubation period. */
   incubationDays: Range | null;
   urgency: Urgency;
@@ -19,6 +22,7 @@ export interface DiseaseFacts {
 
 export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
   lyme: {
+    vectorId: 'ixodes-ricinus',
     incubationDays: [3, 90],
     urgency: 'sameDay',
     vaccineId: 'none',
@@ -32,6 +36,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   tbe: {
+    vectorId: 'ixodes-persulcatus',
     incubationDays: [2, 28],
     urgency: 'sameDay',
     vaccineId: 'tbe',
@@ -41,6 +46,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   anaplasmosis: {
+    vectorId: 'ixodes-scapularis',
     incubationDays: [5, 21],
     urgency: 'sameDay',
     vaccineId: 'none',
@@ -50,6 +56,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   babesiosis: {
+    vectorId: 'ixodes-scapularis',
     incubationDays: [7, 63],
     urgency: 'sameDay',
     vaccineId: 'none',
@@ -59,6 +66,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   rmsf: {
+    vectorId: 'dermacentor-variabilis',
     incubationDays: [2, 14],
     urgency: 'sameDay',
     vaccineId: 'none',
@@ -71,6 +79,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   relapsingFever: {
+    vectorId: null,
     incubationDays: [2, 42],
     urgency: 'sameDay',
     vaccineId: 'none',
@@ -80,6 +89,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   sfts: {
+    vectorId: 'haemaphysalis-longicornis',
     incubationDays: [5, 14],
     urgency: 'immediate',
     vaccineId: 'none',
@@ -92,6 +102,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   japaneseSpottedFever: {
+    vectorId: 'haemaphysalis-flava',
     incubationDays: [2, 10],
     urgency: 'immediate',
     vaccineId: 'none',
@@ -103,6 +114,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   cchf: {
+    vectorId: 'hyalomma-marginatum',
     incubationDays: [1, 14],
     urgency: 'emergency',
     vaccineId: 'none',
@@ -118,6 +130,7 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   mediterraneanSpottedFever: {
+    vectorId: 'rhipicephalus-sanguineus',
     incubationDays: [1, 16],
     urgency: 'sameDay',
     vaccineId: 'none',
@@ -127,30 +140,35 @@ export const DISEASES: Record<DiseaseId, DiseaseFacts> = {
     ],
   },
   ehrlichiosis: {
+    vectorId: 'amblyomma-americanum',
     incubationDays: [5, 14],
     urgency: 'sameDay',
     vaccineId: 'none',
     sources: [{ publisher: 'CDC', url: 'https://www.cdc.gov/ehrlichiosis/about/index.html' }],
   },
   powassan: {
+    vectorId: 'ixodes-scapularis',
     incubationDays: [7, 35],
     urgency: 'sameDay',
     vaccineId: 'none',
     sources: [{ publisher: 'CDC', url: 'https://www.cdc.gov/powassan/about/index.html' }],
   },
   tularaemia: {
+    vectorId: 'dermacentor-andersoni',
     incubationDays: [1, 21],
     urgency: 'sameDay',
     vaccineId: 'none',
     sources: [{ publisher: 'CDC', url: 'https://www.cdc.gov/tularemia/about/index.html' }],
   },
   alphaGal: {
+    vectorId: 'amblyomma-americanum',
     incubationDays: null,
     urgency: 'soon',
     vaccineId: 'none',
     sources: [{ publisher: 'CDC', url: 'https://www.cdc.gov/alpha-gal-syndrome/about/index.html' }],
   },
   tickParalysis: {
+    vectorId: 'ixodes-holocyclus',
     incubationDays: [2, 7],
     urgency: 'emergency',
     vaccineId: 'none',

@@ -8,8 +8,8 @@ export type AftercareId = keyof typeof removalProse.aftercare;
 
 export const REMOVAL_STEP_IDS: Record<RemovalMethodId, RemovalStepId[]> = {
   tweezers: ['grip', 'pull', 'clean', 'keep', 'note'],
-  gloves: ['grip', 'pull', 'clean', 'keep', 'note'],
-  hook: ['slideHook', 'turnHook', 'clean', 'keep', 'note'],
+  gloves: ['gloves', 'grip', 'pull', 'clean', 'keep', 'note'],
+  hook: ['hook', 'withoutHook', 'clean', 'keep', 'note'],
   disinfectFirst: ['disinfect', 'grip', 'rock', 'clean', 'keep', 'note'],
   clinic: ['leave', 'clinic', 'note'],
   clinicOrTweezers: ['leave', 'clinic', 'tweezersFallback', 'note'],
@@ -51,7 +51,7 @@ export function getRemovalMethodId(country: CountryCode | null): RemovalMethodId
 }
 
 export function getAvoidIds(methodId: RemovalMethodId): AvoidId[] {
-  const avoidIds: AvoidId[] = ['burning', 'smothering', 'squeezing', 'testing'];
+  const avoidIds: AvoidId[] = ['burning', 'smothering', 'squeezing'];
   return methodId === 'freeze' ? ['tweezers', ...avoidIds] : avoidIds;
 }
 

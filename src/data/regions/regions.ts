@@ -31,7 +31,10 @@ export type RegionId = (typeof REGION_IDS)[number];
 /** Minimal, low, moderate or high, relative to the region's own peak. */
 export type ActivityLevel = 0 | 1 | 2 | 3;
 
+export type Continent = 'europe' | 'americas' | 'asiaPacific' | 'other';
+
 export interface RegionFacts {
+  continent: Continent;
   countries: CountryCode[];
   /** January to December. Null for `general`, which spans both hemispheres. */
   activity: ActivityLevel[] | null;
@@ -47,6 +50,7 @@ export interface RegionFacts {
 
 export const REGIONS: Record<RegionId, RegionFacts> = {
   germanSpeaking: {
+    continent: 'europe',
     countries: ['DE', 'AT', 'CH', 'LI'],
     activity: [0, 1, 2, 3, 3, 3, 3, 2, 2, 2, 1, 0],
     speciesIds: ['ixodes-ricinus', 'dermacentor-reticulatus'],
@@ -56,6 +60,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [5.8, 45.8, 17.2, 55.1],
   },
   france: {
+    continent: 'europe',
     countries: ['FR', 'MC'],
     activity: [1, 1, 2, 3, 3, 3, 3, 2, 2, 2, 1, 1],
     speciesIds: [
@@ -71,6 +76,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-5.2, 41.3, 9.6, 51.1],
   },
   lowCountries: {
+    continent: 'europe',
     countries: ['NL', 'BE', 'LU'],
     activity: [0, 0, 1, 2, 3, 3, 3, 2, 2, 2, 1, 0],
     speciesIds: ['ixodes-ricinus'],
@@ -80,6 +86,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [2.5, 49.4, 7.3, 53.6],
   },
   britainIreland: {
+    continent: 'europe',
     countries: ['GB', 'IE'],
     activity: [1, 1, 2, 3, 3, 3, 3, 2, 2, 2, 1, 1],
     speciesIds: ['ixodes-ricinus', 'ixodes-hexagonus'],
@@ -89,6 +96,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-10.7, 49.8, 1.8, 59.5],
   },
   nordics: {
+    continent: 'europe',
     countries: ['SE', 'FI', 'AX', 'NO', 'DK', 'IS'],
     activity: [0, 0, 1, 2, 3, 3, 3, 3, 2, 2, 1, 0],
     speciesIds: ['ixodes-ricinus', 'ixodes-persulcatus'],
@@ -98,6 +106,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [4.5, 54.5, 31.6, 68],
   },
   baltics: {
+    continent: 'europe',
     countries: ['EE', 'LV', 'LT'],
     activity: [0, 0, 1, 2, 3, 3, 3, 3, 2, 2, 1, 0],
     speciesIds: ['ixodes-ricinus', 'ixodes-persulcatus', 'dermacentor-reticulatus'],
@@ -107,6 +116,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [20.9, 53.8, 28.3, 59.7],
   },
   centralEurope: {
+    continent: 'europe',
     countries: ['PL', 'CZ', 'SK', 'HU', 'SI'],
     activity: [0, 1, 2, 3, 3, 3, 3, 2, 2, 2, 1, 0],
     speciesIds: ['ixodes-ricinus', 'dermacentor-reticulatus'],
@@ -116,6 +126,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [12, 45.4, 24.2, 54.9],
   },
   italy: {
+    continent: 'europe',
     countries: ['IT', 'SM', 'VA', 'MT'],
     activity: [1, 1, 2, 3, 3, 3, 3, 3, 2, 2, 1, 1],
     speciesIds: [
@@ -130,6 +141,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [6.6, 35.7, 18.6, 47.1],
   },
   iberia: {
+    continent: 'europe',
     countries: ['ES', 'PT', 'AD'],
     activity: [1, 1, 2, 3, 3, 3, 3, 3, 2, 2, 1, 1],
     speciesIds: [
@@ -145,6 +157,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-9.6, 35.9, 4.4, 43.8],
   },
   southeastEurope: {
+    continent: 'europe',
     countries: ['HR', 'BA', 'RS', 'ME', 'XK', 'MK', 'AL', 'BG', 'RO', 'GR', 'CY', 'TR'],
     activity: [0, 1, 2, 3, 3, 3, 3, 3, 2, 2, 1, 0],
     speciesIds: [
@@ -159,6 +172,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [13.4, 34.5, 44.9, 48.3],
   },
   japanKorea: {
+    continent: 'asiaPacific',
     countries: ['JP', 'KR'],
     activity: [1, 1, 2, 3, 3, 3, 3, 3, 3, 3, 2, 1],
     speciesIds: [
@@ -175,6 +189,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [125, 30, 146, 45.6],
   },
   usNortheast: {
+    continent: 'americas',
     countries: ['US'],
     activity: [1, 1, 1, 2, 3, 3, 3, 2, 2, 2, 2, 1],
     speciesIds: [
@@ -189,6 +204,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-104.1, 36, -66.9, 49.4],
   },
   usSouth: {
+    continent: 'americas',
     countries: ['US'],
     activity: [1, 1, 2, 3, 3, 3, 3, 3, 2, 2, 1, 1],
     speciesIds: [
@@ -203,6 +219,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-106.7, 24.5, -75.2, 40.7],
   },
   usWest: {
+    continent: 'americas',
     countries: ['US'],
     activity: [2, 2, 3, 3, 3, 3, 2, 1, 1, 1, 2, 2],
     speciesIds: [
@@ -217,6 +234,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-124.8, 31.3, -102, 49],
   },
   canada: {
+    continent: 'americas',
     countries: ['CA'],
     activity: [0, 0, 1, 2, 3, 3, 3, 2, 2, 2, 2, 1],
     speciesIds: [
@@ -231,6 +249,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-130, 41.6, -52.6, 58],
   },
   centralAmerica: {
+    continent: 'americas',
     countries: ['MX', 'GT', 'HN', 'SV', 'NI', 'CR', 'PA', 'CO', 'VE', 'EC'],
     activity: [2, 2, 2, 3, 3, 3, 3, 3, 3, 3, 2, 2],
     speciesIds: ['rhipicephalus-sanguineus', 'amblyomma-mixtum'],
@@ -240,6 +259,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-117.2, -5, -59.8, 32.8],
   },
   southAmerica: {
+    continent: 'americas',
     countries: ['BR', 'AR', 'UY', 'PY', 'BO', 'PE', 'CL'],
     activity: [2, 2, 2, 2, 2, 3, 3, 3, 3, 3, 3, 2],
     speciesIds: [
@@ -254,6 +274,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [-81.4, -45, -34.7, 5.3],
   },
   australia: {
+    continent: 'asiaPacific',
     countries: ['AU'],
     activity: [2, 2, 2, 2, 2, 2, 2, 3, 3, 3, 3, 3],
     speciesIds: ['ixodes-holocyclus', 'amblyomma-triguttatum'],
@@ -263,6 +284,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [112.9, -43.7, 153.7, -10.6],
   },
   newZealand: {
+    continent: 'asiaPacific',
     countries: ['NZ'],
     activity: [2, 2, 2, 1, 1, 1, 1, 1, 1, 1, 2, 2],
     speciesIds: ['haemaphysalis-longicornis'],
@@ -272,6 +294,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     bounds: [166.4, -47.3, 178.6, -34.3],
   },
   general: {
+    continent: 'other',
     countries: [],
     activity: null,
     speciesIds: [

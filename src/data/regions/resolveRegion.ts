@@ -1,4 +1,5 @@
 import { getTimezone } from 'countries-and-timezones';
+import { parseLocaleTag } from '../device/parseLocaleTag';
 import { isCountryCode, type CountryCode } from './countries';
 import { findCountryRegion } from './countryRegions';
 import type { RegionId } from './regions';
@@ -27,20 +28,15 @@ const LANGUAGE_COUNTRIES: Record<string, CountryCode> = {
   nl: 'NL', nn: 'NO', no: 'NO', pl: 'PL', sv: 'SE',
 };
 
-/** Matches BCP 47 and POSIX tags, such as `zh-Hans-CN`, `de_CH.UTF-8` and `sv`. */
-const LOCALE_PATTERN = /^([a-z]{2,3})(?:[-_][a-z]{4})?(?:[-_]([a-z]{2}))?(?![a-z])/i;
-
 function getTimeZoneCountry(timeZone: string): string | undefined {
   return getTimezone(timeZone)?.countries[0];
 }
 
 function getLocaleCountry({ localeTags, timeZone }: DeviceLocale): string | undefined {
-  const [, language = '', country] = LOCALE_PATTERN.exec(localeTags[0] ?? '') ?? [];
-  return (
-    country?.toUpperCase() ??
-    getTimeZoneCountry(timeZone) ??
-    LANGUAGE_COUNTRIES[language.toLowerCase()]
-  );
+  const { language, region } = parseLocaleTag(localeTags[0] ?? '');
+  // A numeric region, such as 419 for Latin America, names no country.
+  if (region?.length === 2) return region;
+  return getTimeZoneCountry(timeZone) ?? LANGUAGE_COUNTRIES[language];
 }
 
 export function resolveLocaleRegion(locale: DeviceLocale): RegionId {

@@ -1,7 +1,7 @@
 import type { RegionId } from './regions';
 
-/** The year and month (1 to 12) in which the lists were last compared with their sources. */
-export const RISK_AREAS_COMPILED = { year: 2027, month: 1 };
+/** The date on which the lists were last compared with their sources. */
+export const RISK_AREAS_COMPILED = '2027-01-10';
 
 export const RISK_AREA_IDS = {
   germanSpeaking: ['germany', 'austria', 'switzerland'],

@@ -1,0 +1,12 @@
+import { useMemo } from 'react';
+import type { Region } from '../data/content/contentPack';
+import { selectRegionId } from '../data/regions/regionSelectors';
+import { useContentPack } from './useContentPack';
+import { useAppSelector } from './useStore';
+
+/** Returns the region that the guide shows, with its prose in the active language. */
+export function useRegion(): Region {
+  const contentPack = useContentPack();
+  const regionId = useAppSelector(selectRegionId);
+  return useMemo(() => contentPack.getRegion(regionId), [contentPack, regionId]);
+}

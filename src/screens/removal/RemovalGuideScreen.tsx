@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Aftercare } from '../../components/guide/Aftercare';
+import { CurrentCountryCard } from '../../components/guide/CurrentCountryCard';
+import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import { spacing } from '../../data/theme/layout';
+import { useContentPack } from '../../hooks/useContentPack';
+import { useCurrentCountry } from '../../hooks/useCurrentCountry';
+import type { ScreenProps } from '../../Navigation/routes';
+import { AvoidList } from './AvoidList';
+import { RemovalStepCard } from './RemovalStepCard';
+
+export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>): ReactElement {
+  const { t } = useTranslation('guide');
+  const country = useCurrentCountry();
+  const { introduction, steps, avoid } = useContentPack().getRemovalGuide(country);
+  return (
+    <Screen header={<ScreenHeader title={t('removal.title')} />}>
+      <CurrentCountryCard />
+      <View style={styles.introduction}>
+        <Text role="heading" variant="title">
+          {introduction.title}
+        </Text>
+        <Text>{introduction.text}</Text>
+      </View>
+      {steps.map((step, index) => (
+        <RemovalStepCard key={step.id} step={step} number={index + 1} />
+      ))}
+
+      <SectionHeading title={t('removal.avoid')} />
+      <AvoidList avoid={avoid} />
+
+      <SectionHeading title={t('removal.aftercare')} />
+      <Aftercare country={country} />
+      <WarningSignsCard onPress={() => navigation.navigate('WarningSigns')} />
+      <Button
+        icon="plus"
+        label={t('removal.logBite')}
+        onPress={() => navigation.navigate('BiteEditor')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, paddingHorizontal: 2, paddingVertical: spacing.xs },
+});
