@@ -7,5 +7,6 @@ module.exports = {
   setupFiles: ['./test/mockSafeArea.js'],
   setupFilesAfterEnv: ['./test/failOnConsoleOutput.js'],
   testTimeout: 60_000,
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!(${esModulePackages})/)`],
 };

@@ -14,6 +14,7 @@ import { bitesSlice } from './bites/bitesSlice';
 import { deviceSlice } from './device/deviceSlice';
 import { addEntitlementListeners } from './entitlement/entitlementListeners';
 import { entitlementSlice } from './entitlement/entitlementSlice';
+import { regionSlice } from './regions/regionSlice';
 import type { DataServices } from './services';
 import { addSettingsListeners } from './settings/settingsListeners';
 import { settingsSlice } from './settings/settingsSlice';
@@ -25,6 +26,7 @@ const rootReducer = combineSlices(
   bitesSlice,
   deviceSlice,
   entitlementSlice,
+  regionSlice,
   settingsSlice,
   sightingsSlice,
   storageSlice,

@@ -21,9 +21,17 @@ const ICONS: Record<AftercareId, IconName> = {
   paralysis: 'walk',
 };
 
+interface AftercareProps {
+  country: CountryCode | null;
+  /** Leaves out the advice to ask for a preventive antibiotic, where the screen already gives it. */
+  omitsProphylaxis?: boolean;
+}
+
 /** What to do after a bite in `country`, as one card without a heading. */
-export function Aftercare({ country }: { country: CountryCode | null }): ReactElement {
-  const aftercare = useContentPack().getAftercare(country);
+export function Aftercare({ country, omitsProphylaxis = false }: AftercareProps): ReactElement {
+  const aftercare = useContentPack()
+    .getAftercare(country)
+    .filter(({ id }) => !(omitsProphylaxis && id.startsWith('prophylaxis')));
   return (
     <ListGroup>
       {aftercare.map(({ id, text }) => (

@@ -19,8 +19,8 @@ import {
 import { getLatinName, SPECIES_GENERA, type SpeciesId } from './species';
 
 type Prose = Pick<Resources, 'regions' | 'species' | 'diseases' | 'removal'>;
-type RegionProse = Prose['regions'][RegionId];
-type DiseaseProse = Prose['diseases'][DiseaseId];
+type RegionProse = Prose['regions']['general'];
+type DiseaseProse = Prose['diseases']['lyme'];
 
 export type CommonPrecautionId = keyof Prose['regions']['commonPrecautions'];
 export type WarningSignId = keyof Prose['removal']['warningSigns'];

@@ -8,7 +8,10 @@ export function findCountryRegion(country: string): RegionId | undefined {
 }
 
 /** Returns the countries whose health service a region links to: the user's own if it has that one. */
-export function listLinkedCountries(regionId: RegionId, country: CountryCode | null): CountryCode[] {
+export function listLinkedCountries(
+  regionId: RegionId,
+  country: CountryCode | null,
+): CountryCode[] {
   const { countries } = REGIONS[regionId];
   return country && (countries.includes(country) || regionId === 'general') ? [country] : countries;
 }

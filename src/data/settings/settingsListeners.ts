@@ -1,4 +1,7 @@
+import { isAnyOf } from '@reduxjs/toolkit';
 import { selectLocale } from '../content/i18n/languageSelectors';
+import { appLaunched, appResumed } from '../device/deviceSlice';
+import { locateRegion } from '../regions/regionThunks';
 import type { StartListening } from '../store';
 
 export function addSettingsListeners(startListening: StartListening): void {
@@ -8,5 +11,10 @@ export function addSettingsListeners(startListening: StartListening): void {
     effect: async (_action, { extra, getState }) => {
       await extra.i18n.changeLanguage(selectLocale(getState()));
     },
+  });
+
+  startListening({
+    matcher: isAnyOf(appLaunched, appResumed),
+    effect: (_action, { dispatch }) => dispatch(locateRegion({ canPrompt: false })),
   });
 }

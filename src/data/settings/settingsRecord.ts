@@ -11,6 +11,8 @@ const settingsSchema = z.object({
   /** Null follows the device's locale. */
   regionId: z.enum(REGION_IDS).nullable(),
   lastAutoRegionId: z.enum(REGION_IDS).nullable(),
+  lastAutoCountry: z.string().length(2).nullable(),
+  lastAutoTimeZone: z.string().nullable(),
   reminderHour: z.int().min(0).max(23),
   hasAcceptedDisclaimer: z.boolean(),
 });
@@ -23,6 +25,8 @@ export const defaultSettings: Settings = {
   regionMode: 'manual',
   regionId: null,
   lastAutoRegionId: null,
+  lastAutoCountry: null,
+  lastAutoTimeZone: null,
   reminderHour: 19,
   hasAcceptedDisclaimer: false,
 };

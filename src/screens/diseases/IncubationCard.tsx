@@ -21,7 +21,9 @@ function IncubationBar({ days: [minDays, maxDays] }: { days: Range }): ReactElem
     <View aria-hidden style={styles.chart}>
       <View style={[styles.track, { backgroundColor: colors.border }]}>
         <View style={{ flex: minDays }} />
-        <View style={[styles.range, { flex: maxDays - minDays, backgroundColor: colors.primary }]} />
+        <View
+          style={[styles.range, { flex: maxDays - minDays, backgroundColor: colors.primary }]}
+        />
         <View style={{ flex: axisDays - maxDays }} />
       </View>
       <View style={styles.axis}>

@@ -7,6 +7,7 @@ import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { ListRow } from '../../components/ListRow';
 import { screenStyles } from '../../components/Screen';
+import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
 import { useTheme } from '../../context/ThemeContext';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useRegion } from '../../hooks/useRegion';
@@ -42,6 +43,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
           onOpenSettings={() => navigation.navigate('Settings')}
         />
         <View style={screenStyles.content}>
+          <UnreadableDataNotice />
           <LocationNotice onOpenRegionPicker={openRegionPicker} />
           {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
           <Card isFlush>

@@ -1,0 +1,44 @@
+import assert from 'node:assert/strict';
+import { after, before, test } from 'node:test';
+import { startPreviewSession } from './previewSession';
+
+let session;
+
+before(async () => {
+  session = await startPreviewSession();
+});
+after(() => session.close());
+
+test('the guide, a disease and the removal steps open offline', async () => {
+  const { page, context, errors, tap, openTab } = await session.openApp();
+  await context.setOffline(true);
+
+  await tap('Castor bean tick');
+  await page.getByText('Actual size').waitFor();
+  await tap('Back');
+  await tap('Found a tick?');
+  await page.getByText('Grip it at the skin').waitFor();
+  await openTab('Diseases');
+  await tap('Lyme borreliosis');
+  await page.getByText('3–90 days').waitFor();
+
+  assert.deepEqual(errors, []);
+});
+
+test('a position in Australia changes the region and the removal steps, on the device alone', async () => {
+  const { page, errors, requestUrls, tap } = await session.openApp({
+    permissions: ['geolocation'],
+    geolocation: { latitude: -33.87, longitude: 151.21 },
+  });
+
+  await tap('Region: Britain and Ireland');
+  await tap('Automatic', 'radio');
+  await page.getByRole('button', { name: 'Region: Australia' }).waitFor();
+  await page.reload();
+  await tap('Found a tick?');
+  await page.getByText('Freeze it where it is').waitFor();
+
+  const externalUrls = requestUrls.filter((url) => !url.startsWith(session.url));
+  assert.deepEqual(externalUrls, []);
+  assert.deepEqual(errors, []);
+});
