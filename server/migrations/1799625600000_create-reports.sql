@@ -1,28 +1,42 @@
 -- Up Migration
 
+-- 2 ^ the genus's index in GENERA of src/data/sightings/contract/genera.ts. NULL for any other value.
+CREATE FUNCTION get_genus_bit(genus text) RETURNS integer
+LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
+  SELECT CASE genus
+    WHEN 'Ixodes' THEN 1
+    WHEN 'Dermacentor' THEN 2
+    WHEN 'Amblyomma' THEN 4
+    WHEN 'Rhipicephalus' THEN 8
+    WHEN 'Haemaphysalis' THEN 16
+    WHEN 'Hyalomma' THEN 32
+  END
+$$;
+
 -- A report has no id, and no column that describes its sender.
 CREATE TABLE reports (
   cell_centre_lat double precision NOT NULL CHECK (cell_centre_lat > -90 AND cell_centre_lat < 90),
   cell_centre_lon double precision NOT NULL CHECK (cell_centre_lon BETWEEN -180 AND 180),
   received_at timestamptz NOT NULL,
   date date NOT NULL,
-  genus text COLLATE "C"
+  genus text CHECK (genus IS NULL OR get_genus_bit(genus) IS NOT NULL)
 );
 
 CREATE INDEX reports_date_index ON reports (date);
 
--- Running sums over `reports` for every grid level, so that a read costs the same at any number of
--- reports. Positions are summed in integer microdegrees, which makes subtraction exact.
+-- Running sums over `reports` for every grid level, so that a read fetches one row per cell at any
+-- number of reports. Positions are summed in integer microdegrees, which makes subtraction exact.
 -- The free space on each page lets an update stay on its page and leave the index untouched.
 CREATE TABLE cell_totals (
   latitude_sum bigint NOT NULL,
   longitude_sum bigint NOT NULL,
   report_count integer NOT NULL,
+  grid_level smallint NOT NULL,
+  genus_filter smallint NOT NULL, -- 0 sums all reports of the cell; a genus bit sums that genus only
   lat_index integer NOT NULL,
   lon_index integer NOT NULL,
-  grid_level smallint NOT NULL,
-  genus text COLLATE "C" NOT NULL, -- '' for reports without a genus
-  PRIMARY KEY (grid_level, lat_index, lon_index, genus)
+  genus_mask smallint NOT NULL, -- the genus bits of the summed reports
+  PRIMARY KEY (grid_level, genus_filter, lat_index, lon_index)
 ) WITH (fillfactor = 85);
 
 -- snapToCell of src/data/sightings/contract/grid.ts, for a latitude below 90 degrees.
@@ -45,29 +59,52 @@ DECLARE
   delta_sign CONSTANT integer := CASE TG_OP WHEN 'INSERT' THEN 1 ELSE -1 END;
   empty_rows tid[];
 BEGIN
-  WITH updated AS (
+  WITH deltas AS (
+    SELECT cell_centre_lat, cell_centre_lon,
+           coalesce(get_genus_bit(genus), 0) AS genus_bit,
+           delta_sign * count(*) AS count_delta
+    FROM changed_reports
+    GROUP BY 1, 2, 3
+  ), updated AS (
     INSERT INTO cell_totals AS totals
-      (grid_level, lat_index, lon_index, genus, report_count, latitude_sum, longitude_sum)
-    SELECT grid_level, lat_index, lon_index, coalesce(genus, ''),
-           delta_sign * count(*),
-           delta_sign * sum((cell_centre_lat * 1e6)::integer),
-           delta_sign * sum((cell_centre_lon * 1e6)::integer)
-    FROM changed_reports,
+      (grid_level, genus_filter, lat_index, lon_index, genus_mask, report_count, latitude_sum, longitude_sum)
+    SELECT grid_level, genus_filter, lat_index, lon_index,
+           bit_or(genus_bit),
+           sum(count_delta),
+           sum(count_delta * (cell_centre_lat * 1e6)::integer),
+           sum(count_delta * (cell_centre_lon * 1e6)::integer)
+    FROM deltas,
+      unnest(ARRAY[0, nullif(genus_bit, 0)]) AS genus_filter,
       generate_series(0, 5) AS grid_level,
       snap_to_cell(cell_centre_lat, cell_centre_lon, grid_level)
+    WHERE genus_filter IS NOT NULL
     GROUP BY 1, 2, 3, 4
     -- Every transaction locks rows in the same order, so concurrent writers cannot deadlock.
     ORDER BY 1, 2, 3, 4
-    ON CONFLICT (grid_level, lat_index, lon_index, genus) DO UPDATE
-    SET report_count = totals.report_count + excluded.report_count,
+    ON CONFLICT (grid_level, genus_filter, lat_index, lon_index) DO UPDATE
+    SET genus_mask = totals.genus_mask | excluded.genus_mask,
+        report_count = totals.report_count + excluded.report_count,
         latitude_sum = totals.latitude_sum + excluded.latitude_sum,
         longitude_sum = totals.longitude_sum + excluded.longitude_sum
     RETURNING ctid AS row_id, report_count
   )
   SELECT array_agg(row_id) INTO empty_rows FROM updated WHERE report_count = 0;
 
+  -- Delete the rows that reached zero, and clear their genera from what remains of each cell.
   IF empty_rows IS NOT NULL THEN
-    DELETE FROM cell_totals WHERE ctid = ANY (empty_rows);
+    WITH deleted AS (
+      DELETE FROM cell_totals WHERE ctid = ANY (empty_rows) RETURNING *
+    ), cleared AS (
+      SELECT grid_level, lat_index, lon_index, bit_or(genus_filter) AS genus_mask
+      FROM deleted
+      GROUP BY 1, 2, 3
+    )
+    UPDATE cell_totals AS totals
+    SET genus_mask = totals.genus_mask & ~cleared.genus_mask
+    FROM cleared
+    WHERE (totals.grid_level, totals.genus_filter, totals.lat_index, totals.lon_index)
+        = (cleared.grid_level, 0, cleared.lat_index, cleared.lon_index)
+      AND totals.report_count > 0;
   END IF;
   RETURN NULL;
 END

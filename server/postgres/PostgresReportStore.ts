@@ -22,22 +22,18 @@ const INSERT_REPORTS = `
   INSERT INTO reports (cell_centre_lat, cell_centre_lon, date, genus, received_at)
   SELECT * FROM unnest($1::float8[], $2::float8[], $3::date[], $4::text[], $5::timestamptz[])`;
 
-// One index range scan per grid row.
+// The inner LIMIT keeps the subquery from being flattened, so each range is one index range scan.
 const SELECT_CELL_TOTALS = `
-  SELECT cell_range.lat_index, cell.*
+  SELECT cell.*
   FROM unnest($1::int[], $2::int[], $3::int[]) AS cell_range (lat_index, min_lon_index, max_lon_index)
   CROSS JOIN LATERAL (
-    SELECT lon_index,
-           sum(report_count)::int AS report_count,
-           string_agg(genus, ',') AS genus_list,
-           sum(latitude_sum::float8) AS latitude_sum,
-           sum(longitude_sum::float8) AS longitude_sum
+    SELECT lat_index, lon_index, report_count, genus_mask, latitude_sum::float8, longitude_sum::float8
     FROM cell_totals
     WHERE grid_level = $4
+      AND genus_filter = coalesce(get_genus_bit($5), 0)
       AND lat_index = cell_range.lat_index
       AND lon_index BETWEEN cell_range.min_lon_index AND cell_range.max_lon_index
-      AND ($5::text IS NULL OR genus = $5)
-    GROUP BY lon_index
+    LIMIT $6
   ) AS cell
   LIMIT $6`;
 
@@ -49,7 +45,7 @@ export interface CellTotalsRow {
   lat_index: number;
   lon_index: number;
   report_count: number;
-  genus_list: string;
+  genus_mask: number;
   latitude_sum: number;
   longitude_sum: number;
 }
@@ -59,7 +55,7 @@ export function toCellTotals(row: CellTotalsRow): CellTotals {
     latIndex: row.lat_index,
     lonIndex: row.lon_index,
     reportCount: row.report_count,
-    genera: GENERA.filter((genus) => row.genus_list.includes(genus)),
+    genera: GENERA.filter((_genus, index) => row.genus_mask & (1 << index)),
     latitudeSum: row.latitude_sum,
     longitudeSum: row.longitude_sum,
   };

@@ -6,13 +6,14 @@ import { InMemoryReportStore } from '../../../dev/api/InMemoryReportStore';
 import { buildApp, type AppOptions } from '../../../server/buildApp';
 import { applyMigrations } from '../../../server/postgres/applyMigrations';
 import { PostgresReportStore } from '../../../server/postgres/PostgresReportStore';
-import type { StoredReport } from '../../../server/reportStore';
+import type { ReportStore, StoredReport } from '../../../server/reportStore';
+import { GENERA } from '../../../src/data/sightings/contract/genera';
 import { GRID_LEVELS } from '../../../src/data/sightings/contract/grid';
-import { cellsResponseSchema } from '../../../src/data/sightings/contract/schemas';
+import { cellsResponseSchema, type CellsQuery } from '../../../src/data/sightings/contract/schemas';
 import { createTestDatabase, runSql } from './database';
 
 export const NOW = DateTime.fromISO('2027-06-15T12:34:56Z') as DateTime<true>;
-export const WORLD_BBOX = { south: -90, west: -180, north: 90, east: 180 };
+const WORLD_BBOX = { south: -90, west: -180, north: 90, east: 180 };
 export const FREIBURG_REPORT = {
   cellCentreLat: 47.995,
   cellCentreLon: 7.852713,
@@ -61,20 +62,25 @@ export async function readStoredReports(databaseUrl: string): Promise<StoredRepo
   );
 }
 
-/** Compares `cell_totals` at every level with the same sums recomputed from `reports` in TypeScript. */
+async function readSortedTotals(store: ReportStore, query: CellsQuery) {
+  return (await store.findCellTotals(query, 1_000_000)).sort(
+    (first, second) => first.latIndex - second.latIndex || first.lonIndex - second.lonIndex,
+  );
+}
+
+/** Compares `cell_totals`, for every level and genus, with sums of `reports` made in TypeScript. */
 export async function assertTotalsEqualReports(databaseUrl: string): Promise<void> {
   const expectedStore = new InMemoryReportStore(await readStoredReports(databaseUrl));
   const actualStore = new PostgresReportStore(databaseUrl);
   try {
     for (const gridLevel of GRID_LEVELS) {
-      const [actual, expected] = await Promise.all(
-        [actualStore, expectedStore].map(async (store) =>
-          (await store.findCellTotals({ bbox: WORLD_BBOX, gridLevel }, 1_000_000)).sort(
-            (first, second) => first.latIndex - second.latIndex || first.lonIndex - second.lonIndex,
-          ),
-        ),
-      );
-      assert.deepEqual(actual, expected);
+      for (const genus of [undefined, ...GENERA]) {
+        const query = { bbox: WORLD_BBOX, gridLevel, genus };
+        assert.deepEqual(
+          await readSortedTotals(actualStore, query),
+          await readSortedTotals(expectedStore, query),
+        );
+      }
     }
   } finally {
     await actualStore.close();
