@@ -10,7 +10,6 @@ const ICONS: Record<AftercareId, IconName> = {
   watch: 'calendar-check-outline',
   rash: 'circle-double',
   higherRisk: 'account-heart-outline',
-  help: 'stethoscope',
   prophylaxisUs: 'pill',
   prophylaxisCanada: 'pill',
   prophylaxisNetherlands: 'pill',

@@ -49,6 +49,7 @@ const speciesSchema = z.object({
 });
 const removalSchema = z.object({
   introduction: passage,
+  caution: text.nullable(),
   steps: z.array(passage).min(3),
   avoid: z.array(z.object({ text })).min(3),
   aftercare: z.array(z.object({ text })).min(1),

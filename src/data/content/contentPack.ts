@@ -53,6 +53,8 @@ export interface Disease extends DiseaseFacts, DiseaseProse {
 
 export interface RemovalGuide {
   introduction: Passage;
+  /** When not to try at home. Null where the method is to see a doctor anyway. */
+  caution: string | null;
   steps: (Passage & { id: RemovalStepId })[];
   avoid: { id: AvoidId; text: string }[];
 }
@@ -121,6 +123,7 @@ export function assembleContentPack(t: TFunction<'guide'>, locale: string): Cont
       const avoid = readProse('removal', 'avoid');
       return {
         introduction: readProse('removal', 'methods')[methodId],
+        caution: methodId === 'clinic' ? null : readProse('removal', 'caution'),
         steps: REMOVAL_STEP_IDS[methodId].map((id) => ({ id, ...steps[id] })),
         avoid: getAvoidIds(methodId).map((id) => ({ id, text: avoid[id] })),
       };

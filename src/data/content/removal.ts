@@ -57,5 +57,5 @@ export function getAvoidIds(methodId: RemovalMethodId): AvoidId[] {
 
 /** The country's own notes follow the watch period, because some of them have a deadline. */
 export function getAftercareIds(country: CountryCode | null): AftercareId[] {
-  return ['watch', ...findEntries(AFTERCARE_COUNTRIES, country), 'rash', 'higherRisk', 'help'];
+  return ['watch', ...findEntries(AFTERCARE_COUNTRIES, country), 'rash', 'higherRisk'];
 }

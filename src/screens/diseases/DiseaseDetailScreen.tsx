@@ -20,6 +20,7 @@ import { useRegion } from '../../hooks/useRegion';
 import type { ScreenProps } from '../../Navigation/routes';
 import { EarlySigns } from './EarlySigns';
 import { IncubationCard } from './IncubationCard';
+import { Occurrence } from './Occurrence';
 
 export function DiseaseDetailScreen({ route }: ScreenProps<'DiseaseDetail'>): ReactElement {
   const { t } = useTranslation('guide');
@@ -57,7 +58,7 @@ export function DiseaseDetailScreen({ route }: ScreenProps<'DiseaseDetail'>): Re
             label={t(`diseases.urgency.${disease.urgency}`)}
           />
         </View>
-        <Text color="textSecondary">{disease.occurrence}</Text>
+        <Occurrence text={disease.occurrence} />
       </View>
       {isEmergency && emergencyNotice}
       <IncubationCard disease={disease} />
@@ -70,12 +71,12 @@ export function DiseaseDetailScreen({ route }: ScreenProps<'DiseaseDetail'>): Re
 
       <SectionHeading title={t('diseases.earlySigns')} />
       <EarlySigns disease={disease} />
+      {!isEmergency && emergencyNotice}
 
       <SectionHeading title={t('diseases.untreated')} />
       <Card>
         <Text>{disease.untreated}</Text>
       </Card>
-      {!isEmergency && emergencyNotice}
 
       <SectionHeading title={t('diseases.vaccine')} />
       <Card isFlush>

@@ -64,7 +64,9 @@ export function SpeciesCarousel({ region, onOpen }: SpeciesCarouselProps): React
   const width = Math.min(contentWidth, fittedWidth * Math.max(1, fontScale));
   return (
     <>
-      <SectionHeading title={t('home.species')} />
+      <SectionHeading
+        title={region.id === 'general' ? t('home.worldSpecies') : t('home.species')}
+      />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Aftercare } from '../../components/guide/Aftercare';
 import { CurrentCountryCard } from '../../components/guide/CurrentCountryCard';
+import { Footnote } from '../../components/guide/Footnote';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -19,7 +20,7 @@ import { RemovalStepCard } from './RemovalStepCard';
 export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>): ReactElement {
   const { t } = useTranslation('guide');
   const country = useCurrentCountry();
-  const { introduction, steps, avoid } = useContentPack().getRemovalGuide(country);
+  const { introduction, caution, steps, avoid } = useContentPack().getRemovalGuide(country);
   return (
     <Screen header={<ScreenHeader title={t('removal.title')} />}>
       <CurrentCountryCard />
@@ -28,6 +29,11 @@ export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>):
           {introduction.title}
         </Text>
         <Text>{introduction.text}</Text>
+        {caution && (
+          <Text variant="callout" color="textSecondary">
+            {caution}
+          </Text>
+        )}
       </View>
       {steps.map((step, index) => (
         <RemovalStepCard key={step.id} step={step} number={index + 1} />
@@ -44,10 +50,11 @@ export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>):
         label={t('removal.logBite')}
         onPress={() => navigation.navigate('BiteEditor')}
       />
+      <Footnote text={t('removal.petNote')} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.xs, paddingHorizontal: 2, paddingVertical: spacing.xs },
+  introduction: { gap: spacing.sm, paddingHorizontal: 2, paddingVertical: spacing.xs },
 });
