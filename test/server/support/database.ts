@@ -23,6 +23,21 @@ export async function runSql<Row extends QueryResultRow>(
   }
 }
 
+/** Creates a database with a random name, and returns the name. */
+export async function createDatabase(): Promise<string> {
+  const name = `bracken_test_${randomBytes(6).toString('hex')}`;
+  await runSql(TEST_DATABASE_URL, `CREATE DATABASE ${name}`).catch((error) => {
+    throw new Error(
+      `Server tests need a running PostgreSQL at TEST_DATABASE_URL (default: the local server) and a role that can create databases (${error.message || error.code}).`,
+    );
+  });
+  return name;
+}
+
+export async function dropDatabase(name: string): Promise<void> {
+  await runSql(TEST_DATABASE_URL, `DROP DATABASE ${name}`);
+}
+
 export interface TestDatabase {
   url: string;
   /** Registers a cleanup that runs before the database is dropped. */
@@ -31,17 +46,11 @@ export interface TestDatabase {
 
 /** Creates an empty database, and drops it when the test ends. */
 export async function createTestDatabase(context: TestContext): Promise<TestDatabase> {
-  const name = `bracken_test_${randomBytes(6).toString('hex')}`;
-  await runSql(TEST_DATABASE_URL, `CREATE DATABASE ${name}`).catch((error) => {
-    throw new Error(
-      `Server tests need a running PostgreSQL at TEST_DATABASE_URL (default: the local server) and a role that can create databases (${error.message || error.code}).`,
-    );
-  });
-
+  const name = await createDatabase();
   const cleanups: (() => Promise<unknown>)[] = [];
   context.after(async () => {
     await Promise.all(cleanups.map((cleanup) => cleanup()));
-    await runSql(TEST_DATABASE_URL, `DROP DATABASE ${name}`);
+    await dropDatabase(name);
   });
 
   const url = new URL(TEST_DATABASE_URL);
