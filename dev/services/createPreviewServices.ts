@@ -28,7 +28,7 @@ export function createPreviewServices(): Services {
     ...createPreviewEntitlementServices(core),
     ...createPreviewIdentificationServices(core),
     ...createPreviewSightingServices(core),
-    ...createPreviewSummaryServices(core),
+    ...createPreviewSummaryServices(),
     StackView: PreviewStackView,
     DateTimePicker: PreviewDateTimePicker,
     ...previewCameraViews,

@@ -21,6 +21,7 @@ import { settingsSlice } from './settings/settingsSlice';
 import { addSightingListeners } from './sightings/sightingListeners';
 import { sightingsSlice } from './sightings/sightingsSlice';
 import { storageSlice } from './storage/storageSlice';
+import { addSummaryListeners } from './summary/summaryListeners';
 
 const rootReducer = combineSlices(
   bitesSlice,
@@ -57,6 +58,7 @@ export function createAppStore(dependencies: ThunkDependencies): AppStore {
   addEntitlementListeners(listeners.startListening);
   addSettingsListeners(listeners.startListening);
   addSightingListeners(listeners.startListening);
+  addSummaryListeners(listeners.startListening);
 
   return configureStore({
     reducer: rootReducer,

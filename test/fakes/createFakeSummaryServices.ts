@@ -1,3 +1,8 @@
-export function createFakeSummaryServices(_core) {
-  return {};
+export function createFakeSummaryServices() {
+  return {
+    sharing: {
+      openShareSheet: jest.fn(async () => {}),
+      removeTemporaryFiles: jest.fn(async () => {}),
+    },
+  };
 }

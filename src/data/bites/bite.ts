@@ -67,6 +67,8 @@ const observationSchema = z.object({
   photoFileName: photoFileNameSchema.nullable(),
   widthMillimetres: z.number().positive().max(MAX_WIDTH_MILLIMETRES).nullable(),
   note: notesSchema,
+  /** The user dismissed the prompt about this width's growth. */
+  isGrowthDismissed: z.boolean().optional(),
   createdAt: timestampSchema,
 });
 

@@ -1,5 +1,6 @@
 import type { SummaryServices } from '../summary/summaryServices';
+import { nativeSharing } from './nativeSharing';
 
 export function createNativeSummaryServices(): SummaryServices {
-  return {};
+  return { sharing: nativeSharing };
 }

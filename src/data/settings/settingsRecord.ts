@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { WIDTH_UNITS } from '../care/width';
 import { LANGUAGES } from '../content/i18n/localeIndex';
 import { REGION_IDS } from '../regions/regions';
 import { defineSingletonRecord } from '../storage/singletonRecord';
@@ -14,6 +15,8 @@ const settingsSchema = z.object({
   lastAutoCountry: z.string().length(2).nullable(),
   lastAutoTimeZone: z.string().nullable(),
   reminderHour: z.int().min(0).max(23),
+  /** Null follows the device's measurement system. */
+  widthUnit: z.enum(WIDTH_UNITS).nullable().default(null),
   hasAcceptedDisclaimer: z.boolean(),
 });
 
@@ -28,6 +31,7 @@ export const defaultSettings: Settings = {
   lastAutoCountry: null,
   lastAutoTimeZone: null,
   reminderHour: 19,
+  widthUnit: null,
   hasAcceptedDisclaimer: false,
 };
 

@@ -1,0 +1,153 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BitePhoto } from '../../components/bites/BitePhoto';
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { Footnote } from '../../components/guide/Footnote';
+import { Icon, type IconName } from '../../components/Icon';
+import { ListGroup } from '../../components/ListGroup';
+import { Notice } from '../../components/Notice';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
+import type { DayStatus } from '../../data/bites/watch';
+import type { BiteSummary, SummaryEntry, SummaryFact } from '../../data/summary/biteSummary';
+import type { ColorName } from '../../data/theme/colors';
+import { spacing } from '../../data/theme/layout';
+
+const UNANSWERED = { icon: 'help-circle-outline', color: 'textSecondary' } as const;
+const ANSWER_STYLES: Record<DayStatus, { icon: IconName; color: ColorName }> = {
+  symptoms: { icon: 'alert-circle', color: 'danger' },
+  noSymptoms: { icon: 'check', color: 'text' },
+  unanswered: UNANSWERED,
+  upcoming: UNANSWERED,
+};
+
+/** Two columns, or one with large text. A screen reader reads both as one item. */
+function TableRow({ label, children }: { label: ReactNode; children: ReactNode }): ReactElement {
+  const { isLargeText, language } = useTheme();
+  return (
+    <View accessible accessibilityLanguage={language} style={!isLargeText && styles.row}>
+      <View style={!isLargeText && styles.labelColumn}>{label}</View>
+      <View style={!isLargeText && styles.valueColumn}>{children}</View>
+    </View>
+  );
+}
+
+function SecondaryText({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {text}
+    </Text>
+  );
+}
+
+function FactRow({ label, value, remark, isLatinName }: SummaryFact): ReactElement {
+  return (
+    <TableRow
+      label={
+        <Text variant="callout" color="textSecondary">
+          {label}
+        </Text>
+      }
+    >
+      <Text variant="calloutStrong" isItalic={isLatinName}>
+        {value}
+      </Text>
+      {remark ? <SecondaryText text={remark} /> : null}
+    </TableRow>
+  );
+}
+
+function PeriodRow({ dates, days, answer, status }: BiteSummary['periods'][number]): ReactElement {
+  const { icon, color } = ANSWER_STYLES[status];
+  const label = (
+    <>
+      <Text variant="callout">{dates}</Text>
+      <SecondaryText text={days} />
+    </>
+  );
+  return (
+    <TableRow label={label}>
+      <View style={styles.answer}>
+        <Icon name={icon} size={20} color={color} />
+        <Text
+          variant={status === 'symptoms' ? 'calloutStrong' : 'callout'}
+          color={color}
+          style={styles.answerText}
+        >
+          {answer}
+        </Text>
+      </View>
+    </TableRow>
+  );
+}
+
+function EntryBlock({ heading, width, note, photo }: SummaryEntry): ReactElement {
+  return (
+    <View style={styles.entry}>
+      <Text variant="calloutStrong">{heading}</Text>
+      {width ? <Text variant="callout">{width}</Text> : null}
+      {note ? <Text variant="callout">{note}</Text> : null}
+      {photo && (
+        <BitePhoto
+          photo={photo.fileName}
+          label={photo.label}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SummaryDocument({ summary }: { summary: BiteSummary }): ReactElement {
+  return (
+    <>
+      <Card>
+        <View>
+          <Text variant="calloutStrong" color="textSecondary">
+            {summary.title}
+          </Text>
+          <Text role="heading" variant="largeTitle">
+            {summary.subject.value}
+          </Text>
+        </View>
+        {summary.onsets.map(({ symptoms, since }) => (
+          <Notice key={since} tone="danger" title={symptoms} message={since} />
+        ))}
+        {summary.onsets.length === 0 && <Divider />}
+        {summary.facts.map((fact) => (
+          <FactRow key={fact.label} {...fact} />
+        ))}
+      </Card>
+      <SectionHeading title={summary.symptomsHeading} />
+      <Card>
+        {summary.periods.map((period) => (
+          <PeriodRow key={period.days} {...period} />
+        ))}
+      </Card>
+      {summary.entries.length > 0 && (
+        <>
+          <SectionHeading title={summary.entriesHeading} />
+          <ListGroup>
+            {summary.entries.map((entry) => (
+              <EntryBlock key={entry.id} {...entry} />
+            ))}
+          </ListGroup>
+        </>
+      )}
+      <Footnote text={summary.disclaimer} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  labelColumn: { flex: 2 },
+  valueColumn: { flex: 3 },
+  answer: { flexDirection: 'row', gap: 6 },
+  answerText: { flex: 1 },
+  entry: { gap: 2, padding: spacing.lg },
+  photo: { marginTop: spacing.sm },
+});
