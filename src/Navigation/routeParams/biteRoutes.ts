@@ -1,3 +1,5 @@
+import type { CalendarDate } from '../../data/dates/calendarDate';
+
 export type BiteRoutes = {
   Bites: undefined;
   BiteEditor:
@@ -12,4 +14,5 @@ export type BiteRoutes = {
     | undefined;
   BiteDetail: { biteId: string };
   BiteDays: { biteId: string };
+  BiteDayCheck: { biteId: string; date: CalendarDate };
 };

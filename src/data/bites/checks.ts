@@ -6,7 +6,8 @@ import { isSkinSign, sortSymptoms, type Symptom } from './symptoms';
 import { findCheck, isInWatch } from './watch';
 
 export type CheckAnswer =
-  { type: 'noSymptoms' } | { type: 'symptomAdded' | 'symptomRemoved'; symptom: Symptom };
+  | { type: 'noSymptoms' | 'noSkinSigns' }
+  | { type: 'symptomAdded' | 'symptomRemoved'; symptom: Symptom };
 
 type CheckContent = Pick<SymptomCheck, 'symptoms' | 'isSkinChecked'>;
 
@@ -39,6 +40,8 @@ function changeSymptoms(symptoms: Symptom[], answer: CheckAnswer): Symptom[] {
   switch (answer.type) {
     case 'noSymptoms':
       return [];
+    case 'noSkinSigns':
+      return symptoms.filter((symptom) => !isSkinSign(symptom));
     case 'symptomAdded':
       return sortSymptoms([...symptoms, answer.symptom]);
     case 'symptomRemoved':
@@ -65,7 +68,8 @@ export function applySharedAnswer(
   answer: CheckAnswer,
   now: DateTime<true>,
 ): Bite {
-  if (answer.type !== 'noSymptoms' && isSkinSign(answer.symptom)) return bite;
+  if (answer.type === 'noSkinSigns' || ('symptom' in answer && isSkinSign(answer.symptom)))
+    return bite;
   const previous = getSymptoms(bite, date);
   const symptoms = sortSymptoms([
     ...previous.filter(isSkinSign),

@@ -68,7 +68,7 @@ export function isCheckDue(bite: Bite, today: CalendarDate): boolean {
   );
 }
 
-export function getCheckStatus(check: SymptomCheck | undefined): DayStatus {
+export function getCheckStatus(check: SymptomCheck | undefined): Exclude<DayStatus, 'upcoming'> {
   if (check?.symptoms.length) return 'symptoms';
   return check?.isSkinChecked ? 'noSymptoms' : 'unanswered';
 }

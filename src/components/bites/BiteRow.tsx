@@ -1,0 +1,95 @@
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import type { Bite, Subject } from '../../data/bites/bite';
+import {
+  getWatchDay,
+  getWatchStatus,
+  isCheckDue,
+  listChecksWithSymptoms,
+  WATCH_DAY_COUNT,
+} from '../../data/bites/watch';
+import type { CalendarDate } from '../../data/dates/calendarDate';
+import { selectToday } from '../../data/device/deviceSlice';
+import { spacing } from '../../data/theme/layout';
+import { useBiteDate } from '../../hooks/bites/useBiteDate';
+import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
+import { useAppSelector } from '../../hooks/useStore';
+import { Badge } from '../Badge';
+import { Icon, type IconName } from '../Icon';
+import { ListRow } from '../ListRow';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { WatchRing } from './WatchRing';
+
+const subjectIcons: Record<Subject['kind'], IconName> = {
+  self: 'account-outline',
+  person: 'account-heart-outline',
+  pet: 'paw',
+};
+
+function getBadge(
+  t: TFunction<'bites'>,
+  bite: Bite,
+  today: CalendarDate,
+): ComponentProps<typeof Badge> {
+  if (listChecksWithSymptoms(bite).length > 0) {
+    const clinician = bite.subject.kind === 'pet' ? 'vet' : 'doctor';
+    return { tone: 'danger', icon: 'alert-circle', label: t(`seekCare.${clinician}.badge`) };
+  }
+  return isCheckDue(bite, today)
+    ? { tone: 'warning', icon: 'clock-outline', label: t('watch.due') }
+    : { tone: 'primary', icon: 'check', label: t('watch.checked') };
+}
+
+interface BiteRowProps {
+  bite: Bite;
+  onPress(): void;
+}
+
+/** A row for a flush card. A running watch shows its day and what it needs. */
+export function BiteRow({ bite, onPress }: BiteRowProps): ReactElement {
+  const { t } = useTranslation('bites');
+  const { isLargeText } = useTheme();
+  const today = useAppSelector(selectToday);
+  const title = useBiteTitle(bite);
+  const date = useBiteDate(bite);
+  const status = getWatchStatus(bite, today);
+
+  if (status !== 'active') {
+    const subtitle = `${t(`watch.${status}`)} · ${date}`;
+    return (
+      <ListRow
+        icon={subjectIcons[bite.subject.kind]}
+        title={title}
+        subtitle={subtitle}
+        onPress={onPress}
+      />
+    );
+  }
+
+  const day = getWatchDay(bite, today);
+  const subtitle = `${t('watch.day', { day, dayCount: WATCH_DAY_COUNT })} · ${date}`;
+  const badge = getBadge(t, bite, today);
+  return (
+    <Touchable label={`${title}, ${subtitle}, ${badge.label}`} onPress={onPress} style={styles.row}>
+      {!isLargeText && <WatchRing day={day} />}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="callout" color="textSecondary" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+        <Badge {...badge} />
+      </View>
+      <Icon name="chevron-right" color="outline" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md + 2, padding: spacing.lg },
+  texts: { flex: 1 },
+  subtitle: { marginBottom: 6 },
+});

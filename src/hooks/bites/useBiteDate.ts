@@ -1,0 +1,13 @@
+import type { Bite } from '../../data/bites/bite';
+import { getCalendarDate } from '../../data/dates/calendarDate';
+import { selectToday } from '../../data/device/deviceSlice';
+import { useFormatters } from '../useFormatters';
+import { useAppSelector } from '../useStore';
+
+/** Returns the bite's own local date, with the year unless it is the current one. */
+export function useBiteDate(bite: Bite): string {
+  const { formatDate } = useFormatters();
+  const currentYear = useAppSelector(selectToday).slice(0, 4);
+  const date = getCalendarDate(bite.occurredAt);
+  return formatDate(date, date.startsWith(currentYear) ? 'dayMonth' : 'full');
+}

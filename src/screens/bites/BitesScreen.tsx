@@ -1,0 +1,118 @@
+import { useCallback, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ReminderNotice } from '../../components/bites/ReminderNotice';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { EmptyStateIllustration } from '../../components/illustrations/EmptyStateIllustration';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { Screen, screenStyles } from '../../components/Screen';
+import { LargeTitle } from '../../components/ScreenHeader';
+import { SectionHeading } from '../../components/SectionHeading';
+import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
+import { BITE_KEY_PREFIX } from '../../data/bites/biteRecords';
+import { selectAllBites, selectAreBitesLoading } from '../../data/bites/biteSelectors';
+import { WATCH_DAY_COUNT } from '../../data/bites/watch';
+import { selectToday } from '../../data/device/deviceSlice';
+import { spacing } from '../../data/theme/layout';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../Navigation/routes';
+import { BiteListFooter } from './list/BiteListFooter';
+import { createListItems, type BiteListItem } from './list/createListItems';
+import { EndedBiteRow } from './list/EndedBiteRow';
+import { SubjectCard } from './list/SubjectCard';
+
+export function BitesScreen({ navigation }: ScreenProps<'Bites'>): ReactElement {
+  const { t } = useTranslation('bites');
+  const bites = useAppSelector(selectAllBites);
+  const isLoading = useAppSelector(selectAreBitesLoading);
+  const today = useAppSelector(selectToday);
+  const items = useMemo(() => createListItems(bites, today), [bites, today]);
+
+  const openEditor = (): void => navigation.navigate('BiteEditor');
+  const openRemovalGuide = (): void => navigation.navigate('RemovalGuide');
+  const openBite = useCallback(
+    (biteId: string) => navigation.navigate('BiteDetail', { biteId }),
+    [navigation],
+  );
+
+  function renderItem({ item }: { item: BiteListItem }): ReactElement {
+    switch (item.type) {
+      case 'heading':
+        return (
+          <View style={styles.heading}>
+            <SectionHeading title={t(`list.${item.key}`)} />
+          </View>
+        );
+      case 'subject':
+        return <SubjectCard bites={item.bites} onOpen={openBite} />;
+      case 'ended':
+        return (
+          <EndedBiteRow
+            bite={item.bite}
+            isFirst={item.isFirst}
+            isLast={item.isLast}
+            onOpen={openBite}
+          />
+        );
+    }
+  }
+
+  if (bites.length === 0) {
+    return (
+      <Screen>
+        <LargeTitle title={t('list.title')} />
+        <UnreadableDataNotice keyPrefix={BITE_KEY_PREFIX} />
+        {isLoading ? (
+          <LoadingIndicator />
+        ) : (
+          <EmptyState
+            illustration={<EmptyStateIllustration scene="noBites" width={260} />}
+            title={t('list.emptyTitle')}
+            message={t('list.emptyMessage', { dayCount: WATCH_DAY_COUNT })}
+          >
+            <Button icon="plus" label={t('list.add')} onPress={openEditor} />
+            <Button variant="plain" label={t('list.removalGuide')} onPress={openRemovalGuide} />
+          </EmptyState>
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen isScrollable={false}>
+      <FlatList
+        data={items}
+        renderItem={renderItem}
+        windowSize={5}
+        contentContainerStyle={[screenStyles.content, styles.list]}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <LargeTitle
+              title={t('list.title')}
+              action={
+                <Button
+                  isCompact
+                  icon="plus"
+                  label={t('list.add')}
+                  onPress={openEditor}
+                  style={styles.addButton}
+                />
+              }
+            />
+            <UnreadableDataNotice keyPrefix={BITE_KEY_PREFIX} />
+            {items[0]?.key === 'watching' && <ReminderNotice />}
+          </View>
+        }
+        ListFooterComponent={<BiteListFooter onOpenRemovalGuide={openRemovalGuide} />}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: 0 },
+  header: { gap: spacing.md, marginBottom: spacing.sm },
+  heading: { marginBottom: spacing.md },
+  addButton: { borderRadius: spacing.xl, paddingRight: spacing.lg + 2 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
+import type { DayStatus } from '../../../data/bites/watch';
+
+export const DAY_CELL_RADIUS = 8;
+
+interface DayCellProps {
+  day: number | undefined;
+  status: DayStatus;
+  style: StyleProp<ViewStyle>;
+}
+
+export function DayCell({ day, status, style }: DayCellProps): ReactElement {
+  const { colors } = useTheme();
+  const surfaces: Record<DayStatus, ViewStyle> = {
+    symptoms: { backgroundColor: colors.danger },
+    noSymptoms: { backgroundColor: colors.primaryContainer },
+    unanswered: { backgroundColor: colors.border },
+    upcoming: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.activity0 },
+  };
+  return (
+    <View style={[styles.cell, surfaces[status], style]}>
+      {status === 'symptoms' && <Icon name="exclamation-thick" size={16} color="onDanger" />}
+      {status === 'noSymptoms' && <Icon name="check" size={16} color="primary" />}
+      {(status === 'unanswered' || status === 'upcoming') && (
+        <Text variant="caption" color="textSecondary" maxScale={1}>
+          {day}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: DAY_CELL_RADIUS },
+});

@@ -1,0 +1,115 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useTheme } from '../../../context/ThemeContext';
+import type { Bite } from '../../../data/bites/bite';
+import {
+  getWatchDay,
+  getWatchStatus,
+  listWatchDays,
+  WATCH_DAY_COUNT,
+} from '../../../data/bites/watch';
+import { selectToday } from '../../../data/device/deviceSlice';
+import { spacing } from '../../../data/theme/layout';
+import { useBiteDate } from '../../../hooks/bites/useBiteDate';
+import { useAppSelector } from '../../../hooks/useStore';
+import { DAY_CELL_RADIUS, DayCell } from './DayCell';
+
+const COLUMN_COUNT = 10;
+const OUTLINE_WIDTH = 1.5;
+const OUTLINE_GAP = 1;
+
+interface WatchOverviewProps {
+  bite: Bite;
+  onPress(): void;
+}
+
+/** The whole card is one control, which opens the day-by-day list: its spoken equivalent. */
+export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactElement {
+  const { t } = useTranslation('bites');
+  const { colors } = useTheme();
+  const today = useAppSelector(selectToday);
+  const status = getWatchStatus(bite, today);
+  const currentDay = status === 'active' ? getWatchDay(bite, today) : undefined;
+  const days = listWatchDays(bite, today);
+  const rows = Array.from({ length: WATCH_DAY_COUNT / COLUMN_COUNT }, (_, index) =>
+    days.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT),
+  );
+  const count = days.filter((day) => day.status === 'unanswered' && day.day !== currentDay).length;
+
+  const title =
+    status === 'active'
+      ? t('watch.day', { day: currentDay, dayCount: WATCH_DAY_COUNT })
+      : t(`watch.${status}`);
+  const subtitle = t('watch.bitten', { date: useBiteDate(bite) });
+  const unansweredText = count > 0 ? t('watch.unansweredDays', { count }) : '';
+
+  return (
+    <Card isFlush>
+      <Touchable
+        label={[title, subtitle, unansweredText, t('watch.allDays')].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.content}
+      >
+        <View style={styles.line}>
+          <Text variant="title">{title}</Text>
+          <Text variant="callout" color="textSecondary">
+            {subtitle}
+          </Text>
+        </View>
+        <View aria-hidden style={styles.grid}>
+          {rows.map((row, index) => (
+            <View key={index} style={styles.row}>
+              {row.map(({ day, status: dayStatus }) => (
+                <View
+                  key={day}
+                  style={[styles.outline, day === currentDay && { borderColor: colors.text }]}
+                >
+                  <DayCell day={day} status={dayStatus} style={styles.cell} />
+                </View>
+              ))}
+            </View>
+          ))}
+        </View>
+        <View style={styles.line}>
+          <View style={styles.link}>
+            <Text variant="calloutStrong" color="primary" style={styles.linkText}>
+              {t('watch.allDays')}
+            </Text>
+            <Icon name="chevron-right" size={20} color="primary" />
+          </View>
+          <Text variant="caption" color="textSecondary">
+            {unansweredText}
+          </Text>
+        </View>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm + 2, padding: spacing.lg, paddingBottom: spacing.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  grid: { marginHorizontal: -OUTLINE_WIDTH - OUTLINE_GAP },
+  row: { flexDirection: 'row' },
+  outline: {
+    flex: 1,
+    padding: OUTLINE_GAP,
+    borderWidth: OUTLINE_WIDTH,
+    borderColor: 'transparent',
+    borderRadius: DAY_CELL_RADIUS + OUTLINE_WIDTH + OUTLINE_GAP,
+  },
+  cell: { height: 27 },
+  link: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  linkText: { flexShrink: 1 },
+});
