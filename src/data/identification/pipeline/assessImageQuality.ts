@@ -9,7 +9,7 @@ const THUMBNAIL_SIZE = 112;
 const LIT_LUMINANCE = 40;
 const MINIMUM_LIT_FRACTION = 0.02;
 /** The least ratio of the steepest step between adjacent pixels to the luminance range. */
-const MINIMUM_SHARPNESS = 0.1;
+const MINIMUM_SHARPNESS = 0.14;
 
 /** Sharpness uses the steepest edge, so a sharp tick on a plain or defocused ground is usable. */
 export function assessImageQuality(image: RgbImage): ImageQuality {

@@ -6,6 +6,10 @@ const GRID_SIZE = 96;
 const SPOT_RADII = [1, 2, 3, 5, 8, 12];
 /** The side of the returned square relative to the spot, which leaves room for the legs. */
 const CONTEXT_FACTOR = 4.5;
+/** The lowest resolution of the model's training scenes, in pixels. */
+const MINIMUM_SQUARE_SIDE = 64;
+/** Fainter spots are sensor noise or surface grain. */
+const MINIMUM_SPOT_SCORE = 0.02;
 /** How much a spot's contrast is discounted in a corner, since people aim at the tick. */
 const CORNER_PENALTY = 0.6;
 
@@ -58,7 +62,7 @@ export function locateDarkSpot(image: RgbImage): Square | undefined {
   const cellSize = Math.max(image.width, image.height) / GRID_SIZE;
   const table = createSummedAreaTable(image, cellSize);
   const { columnCount, rowCount } = table;
-  let bestScore = 0.02;
+  let bestScore = MINIMUM_SPOT_SCORE;
   let bestSquare: Square | undefined;
 
   for (const radius of SPOT_RADII) {
@@ -71,7 +75,7 @@ export function locateDarkSpot(image: RgbImage): Square | undefined {
         const score = getContrast(table, column, row, radius) * weight;
         if (score > bestScore) {
           bestScore = score;
-          const side = 2 * radius * CONTEXT_FACTOR * cellSize;
+          const side = Math.max(MINIMUM_SQUARE_SIDE, 2 * radius * CONTEXT_FACTOR * cellSize);
           bestSquare = fitSquare(image, column * cellSize, row * cellSize, side);
         }
       }
