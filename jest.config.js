@@ -3,7 +3,7 @@ const esModulePackages =
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test/acceptance', '<rootDir>/test/app'],
+  roots: ['<rootDir>/src', '<rootDir>/test/acceptance', '<rootDir>/test/app', '<rootDir>/tools/release'],
   setupFiles: ['./test/mockSafeArea.js'],
   setupFilesAfterEnv: ['./test/failOnConsoleOutput.js'],
   testTimeout: 60_000,
