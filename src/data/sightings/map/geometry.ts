@@ -11,9 +11,27 @@ export interface MapViewport {
   zoom: number;
 }
 
+/** A camera position in the form that MapLibre takes. */
+export type MapCamera =
+  | { center: [longitude: number, latitude: number]; zoom: number }
+  | { bounds: [west: number, south: number, east: number, north: number] };
+
 export interface Town {
   name: string;
   position: Coordinates;
+}
+
+export function createCamera({ latitude, longitude }: Coordinates, zoom: number): MapCamera {
+  return { center: [longitude, latitude], zoom };
+}
+
+/** Three decimals, which tell neighbouring cells apart. */
+export function formatCoordinates({ latitude, longitude }: Coordinates): string {
+  return `${latitude.toFixed(3)}°, ${longitude.toFixed(3)}°`;
+}
+
+export function getHeightMetres({ south, north }: BoundingBox): number {
+  return (north - south) * METRES_PER_DEGREE;
 }
 
 function getLongitudeScale(latitude: number): number {
