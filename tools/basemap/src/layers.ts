@@ -7,7 +7,7 @@ import { read as readShapefile } from 'shapefile';
 
 export const MAX_ZOOM = 8;
 const EQUATOR_METRES_PER_PIXEL = 78_271.5;
-const MIN_WATER_AREA_PIXELS = 4;
+const MIN_WATER_AREA_PIXELS = 8;
 
 /** A GeoJSON feature with tippecanoe's extension for its layer and first zoom level. */
 export type TileFeature = Feature & { tippecanoe: { layer: string; minzoom: number } };
