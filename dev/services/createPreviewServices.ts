@@ -27,7 +27,7 @@ export function createPreviewServices(): Services {
     ...createPreviewBiteServices(core),
     ...createPreviewEntitlementServices(core),
     ...createPreviewIdentificationServices(core),
-    ...createPreviewSightingServices(core),
+    ...createPreviewSightingServices(),
     ...createPreviewSummaryServices(),
     StackView: PreviewStackView,
     DateTimePicker: PreviewDateTimePicker,

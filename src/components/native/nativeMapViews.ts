@@ -1,3 +1,4 @@
 import type { MapViews } from '../../context/mapViews';
+import { NativeMapView } from './NativeMapView';
 
-export const nativeMapViews: MapViews = {};
+export const nativeMapViews: MapViews = { MapView: NativeMapView };

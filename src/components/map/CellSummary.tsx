@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import { getHeightMetres } from '../../data/sightings/map/geometry';
+import type { MapCell } from '../../data/sightings/map/mapCells';
+import { radius, spacing } from '../../data/theme/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useDistanceFormatter } from '../../hooks/map/useDistanceFormatter';
+import { IconButton } from '../IconButton';
+import { TickIllustration } from '../illustrations/TickIllustration';
+import { Text } from '../Text';
+
+interface CellSummaryProps {
+  cell: MapCell;
+  placeName?: string;
+  onZoomIn(): void;
+  onClose(): void;
+}
+
+/** The count and the genera of the selected cell. */
+export function CellSummary({ cell, placeName, onZoomIn, onClose }: CellSummaryProps): ReactElement {
+  const { t } = useTranslation(['map', 'common']);
+  const { colors } = useTheme();
+  const formatDistance = useDistanceFormatter();
+  const title = t('reportCount', { count: cell.count });
+  const width = t('area.width', { distance: formatDistance(getHeightMetres(cell.bounds)) });
+  useAnnouncement([title, ...cell.genera].join(', '));
+  return (
+    <View style={styles.summary}>
+      <View style={styles.row}>
+        <View style={styles.texts}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {placeName ? <Text variant="callout">{placeName}</Text> : null}
+          <Text variant="caption" color="textSecondary">
+            {width}
+          </Text>
+        </View>
+        {cell.gridLevel > 0 && (
+          <IconButton icon="magnify-plus-outline" background="primaryContainer" label={t('area.zoomIn')} onPress={onZoomIn} />
+        )}
+        <IconButton icon="close" color="textSecondary" background="background" label={t('common:actions.close')} onPress={onClose} />
+      </View>
+      <View style={styles.genera}>
+        {cell.genera.map((genus) => (
+          <View key={genus} style={[styles.genus, { backgroundColor: colors.background }]}>
+            <View style={[styles.picture, { backgroundColor: colors.illustrationBackground }]}>
+              <TickIllustration genus={genus} size={28} />
+            </View>
+            <Text isItalic variant="callout" style={styles.genusName}>
+              {genus}
+            </Text>
+          </View>
+        ))}
+        {cell.genera.length === 0 && <Text variant="callout">{t('area.noGenus')}</Text>}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  texts: { flex: 1 },
+  genera: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  genus: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    maxWidth: '100%',
+    paddingRight: spacing.md,
+    borderRadius: radius.pill,
+  },
+  genusName: { flexShrink: 1 },
+  picture: { padding: spacing.xs, borderRadius: radius.pill },
+});

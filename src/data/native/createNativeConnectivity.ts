@@ -1,0 +1,13 @@
+import NetInfo from '@react-native-community/netinfo';
+import type { Connectivity } from '../sightings/sightingServices';
+
+export function createNativeConnectivity(): Connectivity {
+  // By default the library polls a Google address on iOS. This must precede every other call.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    subscribe(listener) {
+      // Without the probe, isInternetReachable is always false on iOS. Null means not yet known.
+      NetInfo.addEventListener(({ isConnected }) => listener(isConnected !== false));
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { freiburgOptions, openMap, openReportPreview, waitForMap } from '../mapSteps';
+
+async function openAreaList(app) {
+  await openMap(app);
+  await app.tap(app.t('map:list.open'));
+}
+
+async function selectBusiestArea(app) {
+  await openAreaList(app);
+  await app.page.getByRole('dialog').getByRole('button').nth(1).click();
+  await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await waitForMap(app);
+}
+
+async function openMapOffline(app) {
+  await openMap(app);
+  await app.context.setOffline(true);
+}
+
+async function queueReport(app) {
+  await openMapOffline(app);
+  await openReportPreview(app);
+  await app.tap(app.t('map:report.send'));
+  await app.page.getByText(app.t('map:report.waitingTitle')).waitFor();
+}
+
+async function openMapWithReply(app, handleRoute, expectedKey) {
+  await app.page.route('**/api/cells*', handleRoute);
+  await app.openTab('Map');
+  await app.page.getByText(app.t(expectedKey)).waitFor();
+  await waitForMap(app);
+}
+
+const reachers = {
+  'map-region': openMap,
+  'map-list': openAreaList,
+  'map-area': selectBusiestArea,
+  'map-close': async (app) => {
+    for (let step = 0; step < 3; step++) {
+      if (step === 0) await selectBusiestArea(app);
+      await app.tap(app.t('map:zoomIn'));
+      await app.tap(app.t('map:zoomIn'));
+      await waitForMap(app);
+    }
+  },
+  'map-loading': (app) => openMapWithReply(app, () => {}, 'map:summary.loading'),
+  'map-empty': (app) =>
+    openMapWithReply(app, (route) => route.fulfill({ json: { cells: [] } }), 'map:summary.emptyTitle'),
+  'map-failed': (app) =>
+    openMapWithReply(app, (route) => route.fulfill({ status: 503 }), 'map:banner.failedTitle'),
+  'map-offline': async (app) => {
+    await queueReport(app);
+    await app.tap(app.t('actions.done'));
+  },
+  'map-waiting-list': async (app) => {
+    await queueReport(app);
+    await app.tap(app.t('actions.done'));
+    await app.tap(app.t('map:queue.waiting', { count: 1 }));
+  },
+  'map-report-details': async (app) => {
+    await openMap(app);
+    await app.tap(app.t('map:report.title'));
+    await app.tap('Ixodes', 'radio');
+  },
+  'map-report-preview': async (app) => {
+    await openMap(app);
+    await openReportPreview(app);
+  },
+  'map-report-denied': async (app) => {
+    await app.page.evaluate(() => localStorage.setItem('permission/location', 'denied'));
+    await openMap(app);
+    await openReportPreview(app);
+  },
+  'map-report-sent': async (app) => {
+    await openMap(app);
+    await openReportPreview(app);
+    await app.tap(app.t('map:report.send'));
+    await app.page.getByText(app.t('map:report.sentTitle')).waitFor();
+  },
+  'map-report-queued': queueReport,
+};
+
+export const screenStates = Object.entries(reachers).map(([name, reach]) => ({
+  name,
+  options: freiburgOptions,
+  reach,
+}));
