@@ -1,0 +1,116 @@
+import { createTestServices } from '../../../test/createTestServices';
+import { launchStore } from '../../../test/launchStore';
+import { resumeApp } from '../device/lifecycle';
+import { submitReport } from './reports/reportThunks';
+
+const report = { cellCentreLat: 47.995, cellCentreLon: 7.852713, date: '2027-05-14' };
+const respondWith = (status, headers) => async () => new Response(null, { status, headers });
+
+beforeEach(() => jest.useFakeTimers());
+
+async function launch(respond) {
+  const services = await createTestServices();
+  services.server.fetch.mockImplementation(respond);
+  const store = await launchStore(services);
+  async function advanceTime(milliseconds = 0) {
+    services.clock.advanceTime({ milliseconds });
+    await jest.advanceTimersByTimeAsync(milliseconds);
+  }
+  async function submit() {
+    await store.dispatch(submitReport(report));
+    await advanceTime();
+  }
+  async function resume() {
+    store.dispatch(resumeApp());
+    await advanceTime();
+  }
+  const getQueue = () => store.getState().sightings.queue;
+  return { services, fetch: services.server.fetch, advanceTime, submit, resume, getQueue };
+}
+
+test.each([429, 500, 503])('status %i keeps the report queued', async (status) => {
+  const { submit, getQueue } = await launch(respondWith(status));
+  await submit();
+  expect(getQueue().pending).toHaveLength(1);
+});
+
+test('the retry delay doubles', async () => {
+  const { submit, advanceTime, fetch } = await launch(respondWith(503));
+  await submit();
+  const attemptCounts = [];
+  for (const milliseconds of [14_999, 1, 29_999, 1]) {
+    await advanceTime(milliseconds);
+    attemptCounts.push(fetch.mock.calls.length);
+  }
+  expect(attemptCounts).toEqual([1, 2, 2, 3]);
+});
+
+test('a resume retries at once', async () => {
+  const { submit, resume, fetch, getQueue } = await launch(respondWith(503));
+  await submit();
+  fetch.mockImplementation(respondWith(204));
+  await resume();
+  expect(getQueue().pending).toEqual([]);
+});
+
+test('Retry-After is honoured, also across a resume', async () => {
+  const { submit, resume, advanceTime, fetch } = await launch(respondWith(429, { 'Retry-After': '600' }));
+  await submit();
+  await resume();
+  await advanceTime(599_000);
+  expect(fetch).toHaveBeenCalledTimes(1);
+  await advanceTime(1000);
+  expect(fetch).toHaveBeenCalledTimes(2);
+});
+
+test('a resume during a slow request does not send the report twice', async () => {
+  const { submit, resume, advanceTime, fetch } = await launch(
+    () => new Promise((resolve) => setTimeout(() => resolve(respondWith(204)()), 5000)),
+  );
+  await submit();
+  await resume();
+  await advanceTime(60_000);
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('an accepted report is not sent again when its removal fails', async () => {
+  const { services, submit, advanceTime, fetch } = await launch(async () => {
+    services.storage.setItem.mockRejectedValue(new Error('disk full'));
+    return respondWith(204)();
+  });
+  await submit();
+  await advanceTime(60_000);
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('a rejected report does not hold up the next one', async () => {
+  const { services, submit, advanceTime, fetch, getQueue } = await launch(respondWith(204));
+  services.connectivity.setOnline(false);
+  await submit();
+  await submit();
+  fetch.mockImplementationOnce(respondWith(422));
+  services.connectivity.setOnline(true);
+  await advanceTime();
+  expect(getQueue()).toMatchObject({ pending: [], dropped: [{ reason: 'rejected' }] });
+});
+
+test.each([
+  [14, 1],
+  [15, 0],
+])('after %i days offline, %i report is queued', async (days, expectedCount) => {
+  const { services, submit, resume, getQueue } = await launch(respondWith(204));
+  services.connectivity.setOnline(false);
+  await submit();
+  services.clock.advanceTime({ days });
+  await resume();
+  expect(getQueue().pending).toHaveLength(expectedCount);
+});
+
+test('the daily limit refuses a sixth report until the next day', async () => {
+  const { services, submit, fetch } = await launch(respondWith(204));
+  for (let reportCount = 0; reportCount < 5; reportCount++) await submit();
+  await expect(submit()).rejects.toThrow('already has 5 reports');
+  services.clock.advanceTime({ days: 1 });
+  await submit();
+  expect(fetch).toHaveBeenCalledTimes(6);
+});
