@@ -2,12 +2,14 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { area } from '@turf/area';
-import type { Feature, Geometry, GeometryCollection, MultiPolygon, Polygon } from 'geojson';
+import type { Feature, Geometry, GeometryCollection, MultiPolygon, Polygon, Position } from 'geojson';
 import { read as readShapefile } from 'shapefile';
 
 export const MAX_ZOOM = 8;
 const EQUATOR_METRES_PER_PIXEL = 78_271.5;
 const MIN_WATER_AREA_PIXELS = 8;
+/** Canada's and Siberia's countless small lakes cost more bytes than they are worth. */
+const MIN_REMOTE_WATER_AREA_PIXELS = 64;
 
 /** A GeoJSON feature with tippecanoe's extension for its layer and first zoom level. */
 export type TileFeature = Feature & { tippecanoe: { layer: string; minzoom: number } };
@@ -29,9 +31,14 @@ function readPolygons(packageName: string): Polygon[] {
   );
 }
 
-/** Returns the first zoom level at which `polygon` covers MIN_WATER_AREA_PIXELS at the equator. */
+function isRemote([longitude, latitude]: Position): boolean {
+  return latitude < -56 || (latitude > 52 && (longitude < -50 || longitude > 40));
+}
+
+/** Returns the first zoom level at which `polygon` would cover the minimum area at the equator. */
 function getWaterMinZoom(polygon: Polygon): number {
-  const pixelSideMetres = Math.sqrt(area(polygon) / MIN_WATER_AREA_PIXELS);
+  const minAreaPixels = isRemote(polygon.coordinates[0][0]) ? MIN_REMOTE_WATER_AREA_PIXELS : MIN_WATER_AREA_PIXELS;
+  const pixelSideMetres = Math.sqrt(area(polygon) / minAreaPixels);
   return Math.max(0, Math.ceil(Math.log2(EQUATOR_METRES_PER_PIXEL / pixelSideMetres)));
 }
 
