@@ -7,6 +7,8 @@ import { read as readShapefile } from 'shapefile';
 
 export const MAX_ZOOM = 8;
 const EQUATOR_METRES_PER_PIXEL = 78_271.5;
+/** A lake of this size is a landmark, and is included at every zoom level. */
+const LANDMARK_AREA_SQUARE_METRES = 400e6;
 const MIN_WATER_AREA_PIXELS = 8;
 /** Canada's and Siberia's countless small lakes cost more bytes than they are worth. */
 const MIN_REMOTE_WATER_AREA_PIXELS = 64;
@@ -37,6 +39,7 @@ function isRemote([longitude, latitude]: Position): boolean {
 
 /** Returns the first zoom level at which `polygon` would cover the minimum area at the equator. */
 function getWaterMinZoom(polygon: Polygon): number {
+  if (area(polygon) >= LANDMARK_AREA_SQUARE_METRES) return 0;
   const minAreaPixels = isRemote(polygon.coordinates[0][0]) ? MIN_REMOTE_WATER_AREA_PIXELS : MIN_WATER_AREA_PIXELS;
   const pixelSideMetres = Math.sqrt(area(polygon) / minAreaPixels);
   return Math.max(0, Math.ceil(Math.log2(EQUATOR_METRES_PER_PIXEL / pixelSideMetres)));
