@@ -4,7 +4,9 @@ const DEBUG_API_URL = 'http://localhost:5173/api';
 function getApiUrl(isRelease) {
   const apiUrl = process.env.BRACKEN_API_URL;
   if (isRelease && !(URL.canParse(apiUrl) && apiUrl.startsWith('https://'))) {
-    throw new Error(`A release bundle needs an https:// URL in BRACKEN_API_URL, got "${apiUrl ?? ''}".`);
+    throw new Error(
+      `A release bundle needs an https:// URL in BRACKEN_API_URL, got "${apiUrl ?? ''}".`,
+    );
   }
   return (apiUrl || DEBUG_API_URL).replace(/\/$/, '');
 }

@@ -23,7 +23,8 @@ export async function openMap(services) {
 /** From the map to the preview of a report at the device's position. */
 export async function previewReport(genus) {
   await press('Report a tick');
-  if (genus) await press(genus, 'radio');
+  // The first match is the map's filter, behind the sheet.
+  if (genus) fireEvent.press(screen.getAllByRole('radio', { name: genus }).at(-1));
   await press('Use my location');
 }
 

@@ -9,7 +9,7 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import type { MapViewProps } from '../../src/context/mapViews';
-import { MAX_ZOOM, MIN_ZOOM, TOWN_LABEL_LAYER_ID } from '../../src/data/sightings/map/basemapStyle';
+import { MAX_ZOOM, MIN_ZOOM, TOWN_LAYER_ID } from '../../src/data/sightings/map/basemapStyle';
 import { OVERLAY_SOURCE_ID } from '../../src/data/sightings/map/overlay';
 import { BASEMAP_DIRECTORY_URL, BASEMAP_PROTOCOL, basemapFiles } from '../services/previewBasemap';
 
@@ -23,7 +23,9 @@ setWorkerUrl(workerUrl);
 addProtocol(BASEMAP_PROTOCOL, async ({ url }) => ({ data: await getFile(url).arrayBuffer() }));
 // This module loads with the first map, and so after the files have been prepared.
 const archiveProtocol = new Protocol();
-archiveProtocol.add(new PMTiles(new FileSource(getFile(`${BASEMAP_DIRECTORY_URL}/basemap.pmtiles`))));
+archiveProtocol.add(
+  new PMTiles(new FileSource(getFile(`${BASEMAP_DIRECTORY_URL}/basemap.pmtiles`))),
+);
 addProtocol('pmtiles', archiveProtocol.tile);
 
 /** The browser's MapLibre, with the same style, overlay and archive as the phone's. */
@@ -34,12 +36,11 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
   const getProps = useEffectEvent(() => props);
 
   const style = useMemo(() => {
-    const labelIndex = mapStyle.layers.findIndex(({ id }) => id === TOWN_LABEL_LAYER_ID);
     // maplibre-gl has its own, newer copy of the style types.
     return {
       ...mapStyle,
       sources: { ...mapStyle.sources, [OVERLAY_SOURCE_ID]: { type: 'geojson', data: overlay } },
-      layers: mapStyle.layers.toSpliced(labelIndex, 0, ...overlayLayers),
+      layers: [...mapStyle.layers, ...overlayLayers],
     } as StyleSpecification;
   }, [mapStyle, overlay, overlayLayers]);
 
@@ -66,7 +67,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
       });
     });
     map.on('idle', () => {
-      getProps().onIdle(map.queryRenderedFeatures({ layers: [TOWN_LABEL_LAYER_ID] }));
+      getProps().onIdle(map.queryRenderedFeatures({ layers: [TOWN_LAYER_ID] }));
     });
     map.on('click', ({ lngLat }) => {
       getProps().onPress({ latitude: lngLat.lat, longitude: lngLat.lng });

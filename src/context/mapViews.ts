@@ -14,8 +14,8 @@ export interface MapViewProps {
   cameraDurationMs: number;
   /** The map has loaded, or has stopped moving. */
   onViewportChange(viewport: MapViewport): void;
-  /** Drawing has settled. `townLabels` are the features whose labels are on screen. */
-  onIdle(townLabels: Feature[]): void;
+  /** Drawing has settled. `townFeatures` are the towns on screen. */
+  onIdle(townFeatures: Feature[]): void;
   onPress(position: Coordinates): void;
   onError(): void;
 }

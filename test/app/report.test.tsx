@@ -96,7 +96,9 @@ describe('choosing the area', () => {
   test('a late fix is ignored once the user has chosen the map', async () => {
     const services = await createMapServices();
     let deliverFix;
-    services.location.getCoarsePosition.mockReturnValue(new Promise((resolve) => (deliverFix = resolve)));
+    services.location.getCoarsePosition.mockReturnValue(
+      new Promise((resolve) => (deliverFix = resolve)),
+    );
     await openMap(services);
     await previewReport();
     await press('Choose on the map');

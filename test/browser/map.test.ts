@@ -15,7 +15,8 @@ async function openApp(testContext) {
 
 test('the basemap is not loaded before the Map tab opens', async (testContext) => {
   const app = await openApp(testContext);
-  const countArchiveRequests = () => app.requestUrls.filter((url) => url.endsWith('.pmtiles')).length;
+  const countArchiveRequests = () =>
+    app.requestUrls.filter((url) => url.endsWith('.pmtiles')).length;
   assert.equal(countArchiveRequests(), 0);
   await openMap(app);
   assert.equal(countArchiveRequests(), 1);
@@ -24,7 +25,9 @@ test('the basemap is not loaded before the Map tab opens', async (testContext) =
 test('the map draws without an error or a request to another origin', async (testContext) => {
   const app = await openApp(testContext);
   await openMap(app);
-  const foreignUrls = app.requestUrls.filter((url) => !url.replace('blob:', '').startsWith(session.url));
+  const foreignUrls = app.requestUrls.filter(
+    (url) => !url.replace('blob:', '').startsWith(session.url),
+  );
   assert.deepEqual({ errors: app.errors, foreignUrls }, { errors: [], foreignUrls: [] });
 });
 
@@ -32,7 +35,10 @@ test("the list names cells after the basemap's towns", async (testContext) => {
   const app = await openApp(testContext);
   await openMap(app);
   await app.tap('Show reports as a list');
-  await app.page.getByRole('button', { name: /^Near Munich, \d+ reports/ }).first().waitFor();
+  await app.page
+    .getByRole('button', { name: /^Near Stuttgart, \d+ reports/ })
+    .first()
+    .waitFor();
 });
 
 test('a report made offline is moved, queued and sent on reconnect', async (testContext) => {

@@ -39,13 +39,14 @@ const waters = {
   'Lake Baikal': [53.5, 108.2],
   'Lake Ladoga': [60.8, 31.5],
   Vänern: [59.05, 13.55],
-  Vättern: [58.33, 14.5],
-  'Lake Constance': [47.61, 9.4],
   'Lake Biwa': [35.35, 136.15],
   'the Caspian Sea': [42, 50.5],
   'the North Sea': [56, 3],
   'the Pacific at the antimeridian': [10, 179.9],
 };
+
+/** At zoom level 1 these are narrower than a pixel. */
+const narrowLakes = { Vättern: [58.33, 14.5], 'Lake Constance': [47.61, 9.4] };
 
 /** Returns the features of one layer in the tile at a position, and the position in that tile. */
 async function readLayerAt([latitude, longitude], zoom, layerName) {
@@ -89,6 +90,13 @@ for (const [name, position] of Object.entries(towns)) {
 for (const [name, position] of Object.entries(waters)) {
   test(`${name} is water at every zoom level`, async () => {
     assert.deepEqual(await listWaterZoomLevels(position), ZOOM_LEVELS);
+  });
+}
+
+for (const [name, position] of Object.entries(narrowLakes)) {
+  test(`${name} is water from zoom level 2`, async () => {
+    const zoomLevels = (await listWaterZoomLevels(position)).filter((zoom) => zoom >= 2);
+    assert.deepEqual(zoomLevels, ZOOM_LEVELS.slice(1));
   });
 }
 

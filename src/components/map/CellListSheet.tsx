@@ -22,7 +22,13 @@ interface CellListSheetProps {
 }
 
 /** The visible cells as a list, which is also how a screen reader reads the map. */
-export function CellListSheet({ isVisible, cells, describePosition, onSelect, onClose }: CellListSheetProps): ReactElement {
+export function CellListSheet({
+  isVisible,
+  cells,
+  describePosition,
+  onSelect,
+  onClose,
+}: CellListSheetProps): ReactElement {
   const { t } = useTranslation('map');
   return (
     <Sheet isVisible={isVisible} title={t('list.title')} onClose={onClose}>

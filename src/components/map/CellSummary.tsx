@@ -19,7 +19,12 @@ interface CellSummaryProps {
 }
 
 /** The count and the genera of the selected cell. */
-export function CellSummary({ cell, placeName, onZoomIn, onClose }: CellSummaryProps): ReactElement {
+export function CellSummary({
+  cell,
+  placeName,
+  onZoomIn,
+  onClose,
+}: CellSummaryProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
   const formatDistance = useDistanceFormatter();
@@ -39,9 +44,20 @@ export function CellSummary({ cell, placeName, onZoomIn, onClose }: CellSummaryP
           </Text>
         </View>
         {cell.gridLevel > 0 && (
-          <IconButton icon="magnify-plus-outline" background="primaryContainer" label={t('area.zoomIn')} onPress={onZoomIn} />
+          <IconButton
+            icon="magnify-plus-outline"
+            background="primaryContainer"
+            label={t('area.zoomIn')}
+            onPress={onZoomIn}
+          />
         )}
-        <IconButton icon="close" color="textSecondary" background="background" label={t('common:actions.close')} onPress={onClose} />
+        <IconButton
+          icon="close"
+          color="textSecondary"
+          background="background"
+          label={t('common:actions.close')}
+          onPress={onClose}
+        />
       </View>
       <View style={styles.genera}>
         {cell.genera.map((genus) => (

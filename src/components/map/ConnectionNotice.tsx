@@ -22,9 +22,15 @@ export function ConnectionNotice({ fetchedAt, onRetry }: ConnectionNoticeProps):
       tone="warning"
       icon={isOnline ? 'cloud-alert-outline' : 'cloud-off-outline'}
       title={isOnline ? t('banner.failedTitle') : t('banner.offlineTitle')}
-      message={fetchedAt ? t('banner.savedAt', { dateTime: formatDateTime(fetchedAt) }) : t('banner.nothingSaved')}
+      message={
+        fetchedAt
+          ? t('banner.savedAt', { dateTime: formatDateTime(fetchedAt) })
+          : t('banner.nothingSaved')
+      }
     >
-      {isOnline && <Button isCompact variant="surface" label={t('common:actions.retry')} onPress={onRetry} />}
+      {isOnline && (
+        <Button isCompact variant="surface" label={t('common:actions.retry')} onPress={onRetry} />
+      )}
     </Notice>
   );
 }

@@ -9,6 +9,13 @@ export function CountMarker({ band }: { band: CountBand }): ReactElement {
   const colors = useMapColors();
   const radius = MARKER_RADII[band] + 1;
   return (
-    <View style={{ width: 2 * radius, height: 2 * radius, borderRadius: radius, backgroundColor: colors[band] }} />
+    <View
+      style={{
+        width: 2 * radius,
+        height: 2 * radius,
+        borderRadius: radius,
+        backgroundColor: colors[band],
+      }}
+    />
   );
 }

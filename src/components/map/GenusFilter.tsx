@@ -23,7 +23,13 @@ export function GenusFilter({ genus, onChange }: GenusFilterProps): ReactElement
     >
       <Chip label={t('allTicks')} isSelected={!genus} onPress={() => onChange(undefined)} />
       {GENERA.map((option) => (
-        <Chip key={option} isItalic label={option} isSelected={option === genus} onPress={() => onChange(option)} />
+        <Chip
+          key={option}
+          isItalic
+          label={option}
+          isSelected={option === genus}
+          onPress={() => onChange(option)}
+        />
       ))}
     </ScrollView>
   );

@@ -24,7 +24,13 @@ interface MapCanvasProps extends Pick<ViewProps, 'accessibilityActions' | 'onAcc
 }
 
 /** The basemap with an overlay. It fills its parent. */
-export function MapCanvas({ label, controller, overlay, onPress, ...viewProps }: MapCanvasProps): ReactElement {
+export function MapCanvas({
+  label,
+  controller,
+  overlay,
+  onPress,
+  ...viewProps
+}: MapCanvasProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { MapView } = useServices();
   const colors = useMapColors();
@@ -37,7 +43,12 @@ export function MapCanvas({ label, controller, overlay, onPress, ...viewProps }:
     return (
       <ScrollView style={style} contentContainerStyle={styles.failure}>
         <Notice isAlert tone="warning" message={t('basemapFailed')}>
-          <Button isCompact variant="surface" label={t('common:actions.retry')} onPress={() => setHasFailed(false)} />
+          <Button
+            isCompact
+            variant="surface"
+            label={t('common:actions.retry')}
+            onPress={() => setHasFailed(false)}
+          />
         </Notice>
       </ScrollView>
     );
@@ -52,7 +63,7 @@ export function MapCanvas({ label, controller, overlay, onPress, ...viewProps }:
           camera={controller.camera}
           cameraDurationMs={isMotionReduced ? 0 : CAMERA_DURATION_MS}
           onViewportChange={controller.setViewport}
-          onIdle={controller.setTownLabels}
+          onIdle={controller.setTownFeatures}
           onPress={onPress}
           onError={() => setHasFailed(true)}
         />

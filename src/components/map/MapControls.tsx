@@ -23,11 +23,26 @@ export function MapControls({ controller }: { controller: MapController }): Reac
       <View style={styles.row}>
         <MapScaleBar viewport={controller.viewport} />
         <View style={[styles.zoomButtons, { backgroundColor: colors.surface }]}>
-          <IconButton icon="plus" color="text" label={t('zoomIn')} onPress={() => controller.zoomBy(1)} />
-          <IconButton icon="minus" color="text" label={t('zoomOut')} onPress={() => controller.zoomBy(-1)} />
+          <IconButton
+            icon="plus"
+            color="text"
+            label={t('zoomIn')}
+            onPress={() => controller.zoomBy(1)}
+          />
+          <IconButton
+            icon="minus"
+            color="text"
+            label={t('zoomOut')}
+            onPress={() => controller.zoomBy(-1)}
+          />
         </View>
       </View>
-      <Text variant="caption" color="textSecondary" maxScale={1} style={[styles.credits, { backgroundColor: labelHalo }]}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        maxScale={1}
+        style={[styles.credits, { backgroundColor: labelHalo }]}
+      >
         {BASEMAP_CREDITS}
       </Text>
     </View>

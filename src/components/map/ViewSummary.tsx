@@ -16,7 +16,11 @@ interface ViewSummaryProps {
 }
 
 /** How many reports the map shows, with the legend. */
-export function ViewSummary({ visibleCells, isLoading, onOpenList }: ViewSummaryProps): ReactElement {
+export function ViewSummary({
+  visibleCells,
+  isLoading,
+  onOpenList,
+}: ViewSummaryProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { colors } = useTheme();
   const count = visibleCells.reduce((sum, cell) => sum + cell.count, 0);
@@ -34,10 +38,19 @@ export function ViewSummary({ visibleCells, isLoading, onOpenList }: ViewSummary
         </View>
         {isLoading && <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />}
         {count > 0 && (
-          <IconButton icon="format-list-bulleted" background="primaryContainer" label={t('list.open')} onPress={onOpenList} />
+          <IconButton
+            icon="format-list-bulleted"
+            background="primaryContainer"
+            label={t('list.open')}
+            onPress={onOpenList}
+          />
         )}
       </View>
-      {count > 0 || isLoading ? <MapLegend /> : <Text variant="caption">{t('summary.emptyMessage')}</Text>}
+      {count > 0 || isLoading ? (
+        <MapLegend />
+      ) : (
+        <Text variant="caption">{t('summary.emptyMessage')}</Text>
+      )}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { MapViewProps } from '../../context/mapViews';
-import { MAX_ZOOM, MIN_ZOOM, TOWN_LABEL_LAYER_ID } from '../../data/sightings/map/basemapStyle';
+import { MAX_ZOOM, MIN_ZOOM, TOWN_LAYER_ID } from '../../data/sightings/map/basemapStyle';
 import type { MapViewport } from '../../data/sightings/map/geometry';
 import { OVERLAY_SOURCE_ID } from '../../data/sightings/map/overlay';
 
@@ -58,7 +58,7 @@ export function NativeMapView({
   function scheduleIdle(): void {
     clearTimeout(idleTimer.current);
     idleTimer.current = setTimeout(() => {
-      void mapRef.current?.queryRenderedFeatures({ layers: [TOWN_LABEL_LAYER_ID] }).then(onIdle);
+      void mapRef.current?.queryRenderedFeatures({ layers: [TOWN_LAYER_ID] }).then(onIdle);
     }, IDLE_DELAY_MS);
   }
 
@@ -66,10 +66,15 @@ export function NativeMapView({
   const content = useMemo(
     () => (
       <>
-        <Camera ref={cameraRef} initialViewState={initialCamera} minZoom={MIN_ZOOM} maxZoom={MAX_ZOOM} />
+        <Camera
+          ref={cameraRef}
+          initialViewState={initialCamera}
+          minZoom={MIN_ZOOM}
+          maxZoom={MAX_ZOOM}
+        />
         <GeoJSONSource id={OVERLAY_SOURCE_ID} data={overlay}>
           {overlayLayers.map((layer) => (
-            <Layer key={layer.id} {...layer} beforeId={TOWN_LABEL_LAYER_ID} />
+            <Layer key={layer.id} {...layer} />
           ))}
         </GeoJSONSource>
       </>
@@ -91,8 +96,12 @@ export function NativeMapView({
       onDidFailLoadingMap={onError}
       onDidFinishLoadingMap={handleLoad}
       onDidFinishRenderingFrameFully={scheduleIdle}
-      onRegionDidChange={({ nativeEvent }) => isLoaded && onViewportChange(getViewport(nativeEvent))}
-      onPress={({ nativeEvent: { lngLat } }) => onPress({ longitude: lngLat[0], latitude: lngLat[1] })}
+      onRegionDidChange={({ nativeEvent }) =>
+        isLoaded && onViewportChange(getViewport(nativeEvent))
+      }
+      onPress={({ nativeEvent: { lngLat } }) =>
+        onPress({ longitude: lngLat[0], latitude: lngLat[1] })
+      }
     >
       {content}
     </Map>

@@ -22,7 +22,12 @@ export function DroppedReportNotice({ report }: { report: DroppedReport }): Reac
         title={t('queue.droppedTitle')}
         message={t(`queue.${report.reason}`, { date: formatDate(report.date) })}
       >
-        <Button isCompact variant="surface" label={t('common:actions.close')} onPress={dismissal.run} />
+        <Button
+          isCompact
+          variant="surface"
+          label={t('common:actions.close')}
+          onPress={dismissal.run}
+        />
       </Notice>
       {dismissal.hasFailed && <SaveFailedNotice />}
     </>

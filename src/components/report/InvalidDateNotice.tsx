@@ -5,5 +5,11 @@ import { Notice } from '../Notice';
 
 export function InvalidDateNotice(): ReactElement {
   const { t } = useTranslation('map');
-  return <Notice isAlert tone="warning" message={t('report.dateInvalid', { days: MAX_REPORT_AGE_DAYS })} />;
+  return (
+    <Notice
+      isAlert
+      tone="warning"
+      message={t('report.dateInvalid', { days: MAX_REPORT_AGE_DAYS })}
+    />
+  );
 }

@@ -28,7 +28,11 @@ interface ReportAreaStepProps {
   fallbackCamera: MapCamera;
 }
 
-export function ReportAreaStep({ draft, locationStatus, fallbackCamera }: ReportAreaStepProps): ReactElement {
+export function ReportAreaStep({
+  draft,
+  locationStatus,
+  fallbackCamera,
+}: ReportAreaStepProps): ReactElement {
   const { t } = useTranslation('map');
   const { cell, setCell } = draft;
   const mapHeight = Math.max(220, useWindowDimensions().height * 0.38);
@@ -53,7 +57,9 @@ export function ReportAreaStep({ draft, locationStatus, fallbackCamera }: Report
 
   return (
     <>
-      {locationStatus === 'denied' && <Notice isAlert tone="warning" message={t('report.locationDenied')} />}
+      {locationStatus === 'denied' && (
+        <Notice isAlert tone="warning" message={t('report.locationDenied')} />
+      )}
       {locationStatus === 'unavailable' && (
         <Notice isAlert tone="warning" message={t('report.locationUnavailable')} />
       )}
@@ -66,7 +72,10 @@ export function ReportAreaStep({ draft, locationStatus, fallbackCamera }: Report
           controller={map}
           overlay={overlay}
           onPress={handlePress}
-          accessibilityActions={DIRECTIONS.map((name) => ({ name, label: t(`report.move.${name}`) }))}
+          accessibilityActions={DIRECTIONS.map((name) => ({
+            name,
+            label: t(`report.move.${name}`),
+          }))}
           onAccessibilityAction={({ nativeEvent }) => moveCell(nativeEvent.actionName)}
         />
         <MapControls controller={map} />

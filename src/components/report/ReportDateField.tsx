@@ -25,8 +25,16 @@ export function ReportDateField({ date, onChange }: ReportDateFieldProps): React
   return (
     <>
       <ChipGroup>
-        <Chip label={t('report.today')} isSelected={date === today} onPress={() => onChange(today)} />
-        <Chip label={t('report.yesterday')} isSelected={date === yesterday} onPress={() => onChange(yesterday)} />
+        <Chip
+          label={t('report.today')}
+          isSelected={date === today}
+          onPress={() => onChange(today)}
+        />
+        <Chip
+          label={t('report.yesterday')}
+          isSelected={date === yesterday}
+          onPress={() => onChange(yesterday)}
+        />
         <Chip
           icon="calendar-blank-outline"
           label={isOtherDate ? formatDate(date, 'weekday') : t('report.otherDate')}

@@ -35,7 +35,13 @@ function GenusTile({ genus, isSelected, onPress }: GenusTileProps): ReactElement
       <View style={[styles.picture, { backgroundColor: colors.illustrationBackground }]}>
         <TickIllustration genus={genus} size={60} />
       </View>
-      <Text isItalic variant="caption" align="center" color={isSelected ? 'onPrimary' : 'text'} style={styles.name}>
+      <Text
+        isItalic
+        variant="caption"
+        align="center"
+        color={isSelected ? 'onPrimary' : 'text'}
+        style={styles.name}
+      >
         {genus}
       </Text>
     </Touchable>
@@ -52,11 +58,20 @@ export function ReportGenusField({ genus, onChange }: ReportGenusFieldProps): Re
   return (
     <View role="radiogroup" aria-label={t('report.genusHeading')} style={styles.field}>
       <ChipGroup>
-        <Chip label={t('report.genusUnknown')} isSelected={!genus} onPress={() => onChange(undefined)} />
+        <Chip
+          label={t('report.genusUnknown')}
+          isSelected={!genus}
+          onPress={() => onChange(undefined)}
+        />
       </ChipGroup>
       <View style={styles.tiles}>
         {GENERA.map((option) => (
-          <GenusTile key={option} genus={option} isSelected={option === genus} onPress={() => onChange(option)} />
+          <GenusTile
+            key={option}
+            genus={option}
+            isSelected={option === genus}
+            onPress={() => onChange(option)}
+          />
         ))}
       </View>
     </View>

@@ -42,7 +42,10 @@ interface ReportPayloadProps {
 }
 
 /** Every field of the report that is about to be sent. */
-export function ReportPayload({ draft: { cell, date, genus }, placeName }: ReportPayloadProps): ReactElement {
+export function ReportPayload({
+  draft: { cell, date, genus },
+  placeName,
+}: ReportPayloadProps): ReactElement {
   const { t } = useTranslation('map');
   const { formatDate } = useFormatters();
   return (
@@ -59,7 +62,11 @@ export function ReportPayload({ draft: { cell, date, genus }, placeName }: Repor
         detail={placeName}
       />
       <PayloadRow name={t('report.payload.date')} value={formatDate(date, 'full')} />
-      <PayloadRow name={t('report.payload.genus')} value={genus ?? t('report.payload.genusMissing')} isItalic={genus !== undefined} />
+      <PayloadRow
+        name={t('report.payload.genus')}
+        value={genus ?? t('report.payload.genusMissing')}
+        isItalic={genus !== undefined}
+      />
     </Card>
   );
 }

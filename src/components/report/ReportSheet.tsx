@@ -31,7 +31,7 @@ function ReportActions({ draft, onClose }: { draft: ReportDraft; onClose(): void
           variant="plain"
           label={t('report.chooseOnMap')}
           isDisabled={!isDateValid}
-          onPress={() => draft.showStep('area')}
+          onPress={() => draft.showStep({ name: 'area' })}
         />
       </>
     );
@@ -41,7 +41,11 @@ function ReportActions({ draft, onClose }: { draft: ReportDraft; onClose(): void
       <>
         {submission.hasFailed && <SaveFailedNotice />}
         <ButtonRow>
-          <Button variant="tonal" label={t('common:actions.back')} onPress={() => draft.showStep('details')} />
+          <Button
+            variant="tonal"
+            label={t('common:actions.back')}
+            onPress={() => draft.showStep({ name: 'details' })}
+          />
           <Button
             label={t('report.send')}
             isDisabled={!isDateValid || !draft.cell}
@@ -73,7 +77,11 @@ export function ReportSheet({ fallbackCamera, ...sheetProps }: ReportSheetProps)
     >
       {step.name === 'details' && <ReportDetailsStep draft={draft} />}
       {step.name === 'area' && (
-        <ReportAreaStep draft={draft} locationStatus={step.locationStatus} fallbackCamera={fallbackCamera} />
+        <ReportAreaStep
+          draft={draft}
+          locationStatus={step.locationStatus}
+          fallbackCamera={fallbackCamera}
+        />
       )}
       {step.name === 'submitted' && <ReportOutcome reportId={step.reportId} date={draft.date} />}
       {step.name === 'limitReached' && (

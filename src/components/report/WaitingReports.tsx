@@ -45,7 +45,9 @@ export function WaitingReports({ reports }: { reports: QueuedReport[] }): ReactE
                 <ListRow
                   icon="clock-outline"
                   title={formatDate(report.date)}
-                  subtitle={[report.genus, formatCoordinates(getReportPosition(report))].filter(Boolean).join(' · ')}
+                  subtitle={[report.genus, formatCoordinates(getReportPosition(report))]
+                    .filter(Boolean)
+                    .join(' · ')}
                 />
               </View>
               <IconButton

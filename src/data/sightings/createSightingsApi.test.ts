@@ -19,14 +19,17 @@ test.each([
 });
 
 test('status 429 carries its Retry-After', async () => {
-  const { api } = createApi(async () => new Response(null, { status: 429, headers: { 'Retry-After': '90' } }));
+  const { api } = createApi(
+    async () => new Response(null, { status: 429, headers: { 'Retry-After': '90' } }),
+  );
   expect(await api.sendReport(report)).toEqual({ status: 'deferred', retryAfterMs: 90_000 });
 });
 
 test('a report without a reply is deferred after the timeout', async () => {
   jest.useFakeTimers();
   const { api } = createApi(
-    (_url, { signal }) => new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    (_url, { signal }) =>
+      new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
   );
   const result = api.sendReport(report);
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
@@ -40,11 +43,18 @@ test('a request has no cookies and only fixed headers', async () => {
   const [, { credentials, headers }] = fetch.mock.calls[0];
   expect({ credentials, headers }).toEqual({
     credentials: 'omit',
-    headers: { 'User-Agent': 'Bracken', 'Accept-Language': '*', 'Content-Type': 'application/json' },
+    headers: {
+      'User-Agent': 'Bracken',
+      'Accept-Language': '*',
+      'Content-Type': 'application/json',
+    },
   });
 });
 
-test.each(['<html>Sign in to Wi-Fi</html>', '{"cells":[{"cellId":7}]}'])('fetchCells rejects the body %s', async (body) => {
-  const { api } = createApi(async () => new Response(body));
-  await expect(api.fetchCells(query)).rejects.toThrow();
-});
+test.each(['<html>Sign in to Wi-Fi</html>', '{"cells":[{"cellId":7}]}'])(
+  'fetchCells rejects the body %s',
+  async (body) => {
+    const { api } = createApi(async () => new Response(body));
+    await expect(api.fetchCells(query)).rejects.toThrow();
+  },
+);

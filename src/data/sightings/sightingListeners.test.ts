@@ -54,7 +54,9 @@ test('a resume retries at once', async () => {
 });
 
 test('Retry-After is honoured, also across a resume', async () => {
-  const { submit, resume, advanceTime, fetch } = await launch(respondWith(429, { 'Retry-After': '600' }));
+  const { submit, resume, advanceTime, fetch } = await launch(
+    respondWith(429, { 'Retry-After': '600' }),
+  );
   await submit();
   await resume();
   await advanceTime(599_000);

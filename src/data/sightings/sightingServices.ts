@@ -1,9 +1,7 @@
 import type { CellsQuery, Report, SightingCell } from './contract/schemas';
 
 export type SendResult =
-  | { status: 'accepted' }
-  | { status: 'rejected' }
-  | { status: 'deferred'; retryAfterMs: number };
+  { status: 'accepted' } | { status: 'rejected' } | { status: 'deferred'; retryAfterMs: number };
 
 export interface SightingsApi {
   /** Rejects on a timeout, a network error, an error status or a malformed body. */

@@ -65,6 +65,11 @@ export const sightingsSlice = createSlice({
     deliveryDeferred(state, { payload: retryNotBeforeMs }: PayloadAction<number>) {
       state.retryNotBeforeMs = retryNotBeforeMs;
     },
+    sightingDataDeleted(state) {
+      state.queue = EMPTY_QUEUE;
+      state.snapshots = [];
+      state.acceptedReports = [];
+    },
     flushFinished(state) {
       state.isSending = false;
     },
@@ -94,6 +99,7 @@ export const {
   queueChanged,
   reportAccepted,
   reportQueued,
+  sightingDataDeleted,
 } = sightingsSlice.actions;
 export const {
   selectAcceptedReports,

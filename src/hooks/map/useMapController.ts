@@ -6,15 +6,11 @@ import type { Coordinates } from '../../data/sightings/contract/grid';
 import { MAX_ZOOM, MIN_ZOOM, parseTowns } from '../../data/sightings/map/basemapStyle';
 import {
   createCamera,
-  findNearest,
-  getMetresPerPoint,
+  findNearbyTown,
   type MapCamera,
   type MapViewport,
   type Town,
 } from '../../data/sightings/map/geometry';
-
-/** A position is "near" a town whose label is at most this far from it on screen. */
-const NEAR_TOWN_POINTS = 100;
 
 export interface MapController {
   camera: MapCamera;
@@ -22,10 +18,10 @@ export interface MapController {
   viewport?: MapViewport;
   setCamera(camera: MapCamera): void;
   setViewport(viewport: MapViewport): void;
-  setTownLabels(townLabels: Feature[]): void;
+  setTownFeatures(townFeatures: Feature[]): void;
   /** Changes the zoom level by `zoomDelta`, and centres on `centre` if it is given. */
   zoomBy(zoomDelta: number, centre?: Coordinates): void;
-  /** Returns "Near Freiburg", or undefined when no town is labelled close to `position`. */
+  /** Returns "Near Freiburg", or undefined when no town on screen is close to `position`. */
   describePosition(position: Coordinates): string | undefined;
 }
 
@@ -42,8 +38,8 @@ export function useMapController(initialCamera: MapCamera): MapController {
     viewport,
     setCamera,
     setViewport,
-    setTownLabels(townLabels) {
-      const visibleTowns = parseTowns(townLabels, language);
+    setTownFeatures(townFeatures) {
+      const visibleTowns = parseTowns(townFeatures, language);
       // Equal towns must not cause a render, which could redraw the map and report them again.
       if (JSON.stringify(visibleTowns) !== JSON.stringify(towns)) setTowns(visibleTowns);
     },
@@ -53,8 +49,7 @@ export function useMapController(initialCamera: MapCamera): MapController {
       setCamera(createCamera(centre, zoom));
     },
     describePosition(position) {
-      const maxDistance = viewport ? NEAR_TOWN_POINTS * getMetresPerPoint(viewport) : 0;
-      const town = findNearest(towns, position, maxDistance);
+      const town = viewport && findNearbyTown(towns, position, viewport);
       return town && t('nearTown', { town: town.name });
     },
   };

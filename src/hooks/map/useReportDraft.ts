@@ -29,7 +29,7 @@ export interface ReportDraft {
   setGenus(genus?: Genus): void;
   setCell(cell: GridCell): void;
   /** Also abandons a location request that is under way. */
-  showStep(name: 'details' | 'area'): void;
+  showStep(step: ReportStep): void;
   /** Asks for the position, keeps only its cell, and shows the area step whatever the result. */
   locate(): Promise<void>;
   submission: AsyncAction<[]>;
@@ -48,10 +48,10 @@ export function useReportDraft(): ReportDraft {
   const locationRequestId = useRef(0);
   const date = chosenDate ?? today;
 
-  function showStep(name: 'details' | 'area'): void {
+  function showStep(nextStep: ReportStep): void {
     locationRequestId.current++;
     setIsLocating(false);
-    setStep({ name });
+    setStep(nextStep);
   }
 
   async function locate(): Promise<void> {
@@ -60,8 +60,7 @@ export function useReportDraft(): ReportDraft {
     const result = await requestPosition(services);
     if (requestId !== locationRequestId.current) return;
     if (result.status === 'found') setCell(snapToCell(result.position));
-    setIsLocating(false);
-    setStep({ name: 'area', locationStatus: result.status });
+    showStep({ name: 'area', locationStatus: result.status });
   }
 
   const submission = useAsyncAction(async () => {

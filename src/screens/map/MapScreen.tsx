@@ -68,12 +68,25 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
   return (
     <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.background }]}>
       <View style={styles.map}>
-        <MapCanvas label={t('mapLabel')} controller={map} overlay={overlay} onPress={selectCellAt} />
+        <MapCanvas
+          label={t('mapLabel')}
+          controller={map}
+          overlay={overlay}
+          onPress={selectCellAt}
+        />
       </View>
       <GenusFilter genus={genus} onChange={setGenus} />
       <View style={styles.spacer} />
       <MapControls controller={map} />
-      <MapPanel action={<Button icon="map-marker-plus-outline" label={t('report.title')} onPress={() => setOpenSheet('report')} />}>
+      <MapPanel
+        action={
+          <Button
+            icon="map-marker-plus-outline"
+            label={t('report.title')}
+            onPress={() => setOpenSheet('report')}
+          />
+        }
+      >
         {queue.dropped.map((report) => (
           <DroppedReportNotice key={report.id} report={report} />
         ))}
@@ -87,7 +100,11 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
           />
         )}
         {!selectedCell && (status !== 'failed' || visibleCells.length > 0) && (
-          <ViewSummary visibleCells={visibleCells} isLoading={status === 'loading'} onOpenList={() => setOpenSheet('list')} />
+          <ViewSummary
+            visibleCells={visibleCells}
+            isLoading={status === 'loading'}
+            onOpenList={() => setOpenSheet('list')}
+          />
         )}
         {queue.pending.length > 0 && <WaitingReports reports={queue.pending} />}
         <UnreadableDataNotice keyPrefix="reportQueue" />

@@ -4,4 +4,3 @@ declare module 'fontnik' {
     callback: (error: Error | null, glyphs: Buffer) => void,
   ): void;
 }
-

@@ -2,16 +2,23 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { area } from '@turf/area';
-import type { Feature, Geometry, GeometryCollection, MultiPolygon, Polygon, Position } from 'geojson';
+import type {
+  Feature,
+  Geometry,
+  GeometryCollection,
+  MultiPolygon,
+  Polygon,
+  Position,
+} from 'geojson';
 import { read as readShapefile } from 'shapefile';
 
 export const MAX_ZOOM = 8;
 const EQUATOR_METRES_PER_PIXEL = 78_271.5;
 /** A lake of this size is a landmark, and is included at every zoom level. */
 const LANDMARK_AREA_SQUARE_METRES = 400e6;
-const MIN_WATER_AREA_PIXELS = 8;
+const MIN_WATER_AREA_PIXELS = 12;
 /** Canada's and Siberia's countless small lakes cost more bytes than they are worth. */
-const MIN_REMOTE_WATER_AREA_PIXELS = 64;
+const MIN_REMOTE_WATER_AREA_PIXELS = 128;
 
 /** A GeoJSON feature with tippecanoe's extension for its layer and first zoom level. */
 export type TileFeature = Feature & { tippecanoe: { layer: string; minzoom: number } };
@@ -40,7 +47,9 @@ function isRemote([longitude, latitude]: Position): boolean {
 /** Returns the first zoom level at which `polygon` would cover the minimum area at the equator. */
 function getWaterMinZoom(polygon: Polygon): number {
   if (area(polygon) >= LANDMARK_AREA_SQUARE_METRES) return 0;
-  const minAreaPixels = isRemote(polygon.coordinates[0][0]) ? MIN_REMOTE_WATER_AREA_PIXELS : MIN_WATER_AREA_PIXELS;
+  const minAreaPixels = isRemote(polygon.coordinates[0][0])
+    ? MIN_REMOTE_WATER_AREA_PIXELS
+    : MIN_WATER_AREA_PIXELS;
   const pixelSideMetres = Math.sqrt(area(polygon) / minAreaPixels);
   return Math.max(0, Math.ceil(Math.log2(EQUATOR_METRES_PER_PIXEL / pixelSideMetres)));
 }
@@ -54,7 +63,7 @@ export function readWaterFeatures(): TileFeature[] {
     ...seas.map((sea) => createTileFeature('water', 0, sea)),
     ...lakes.map((lake) => createTileFeature('water', getWaterMinZoom(lake), lake)),
     ...riverSurfaces.map((river) =>
-      createTileFeature('water', Math.max(7, getWaterMinZoom(river)), river),
+      createTileFeature('water', Math.max(MAX_ZOOM, getWaterMinZoom(river)), river),
     ),
   ].filter((feature) => feature.tippecanoe.minzoom <= MAX_ZOOM);
 }
@@ -74,7 +83,7 @@ export async function readLineFeatures(directory: string): Promise<TileFeature[]
     ),
     ...borders.map(({ geometry }) => createTileFeature('border', 0, geometry)),
     ...states.map(({ geometry, properties }) =>
-      createTileFeature('state', properties?.scalerank <= 3 ? 3 : 6, geometry),
+      createTileFeature('state', properties?.scalerank <= 3 ? 3 : 7, geometry),
     ),
   ];
 }

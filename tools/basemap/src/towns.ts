@@ -5,12 +5,14 @@ import { isRenderable } from './glyphs';
 import { createTileFeature, MAX_ZOOM, type TileFeature } from './layers';
 
 const LANGUAGES = ['en', 'de', 'fr', 'es', 'it', 'nl', 'sv', 'fi', 'pl', 'cs', 'ja', 'ko'];
-/** GeoNames feature codes of city districts and of historical, abandoned or destroyed places. */
-const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
+/** GeoNames feature codes of historical, abandoned or destroyed places. */
+const EXCLUDED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW', 'PPLCH'];
+const DISTRICT_FEATURE_CODE = 'PPLX';
+const DISTRICT_MIN_ZOOM = 10;
 const TILE_SIZE_PIXELS = 512;
-const LABEL_SPACING_PIXELS = 64;
+const LABEL_SPACING_PIXELS = 40;
 /** The population that a town needs for a label, indexed by zoom level. */
-const MIN_POPULATIONS = [Infinity, 5e6, 2e6, 5e5, 2e5, 5e4, 15_000, 5_000, 1_000, 0, 0, 0];
+const MIN_POPULATIONS = [Infinity, 5e6, 2e6, 5e5, 2e5, 8e4, 25_000, 8_000, 2_000, 500, 0, 0];
 
 interface Town {
   geonameId: string;
@@ -69,7 +71,11 @@ function assignMinZooms(towns: Town[]): Map<Town, number> {
     const insertIfSpaced = createLabelIndex();
     minZooms.forEach((_, town) => insertIfSpaced(projectTown(town, zoom)));
     for (const town of townsByPopulation) {
-      const isCandidate = !minZooms.has(town) && town.population >= minPopulation;
+      const isShown =
+        town.featureCode === DISTRICT_FEATURE_CODE
+          ? zoom >= DISTRICT_MIN_ZOOM
+          : town.population >= minPopulation;
+      const isCandidate = isShown && !minZooms.has(town);
       if (isCandidate && insertIfSpaced(projectTown(town, zoom))) {
         minZooms.set(town, zoom);
       }

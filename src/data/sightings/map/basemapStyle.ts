@@ -10,13 +10,14 @@ import type { MapColors } from './mapColors';
 export const MIN_ZOOM = 1;
 /** About 10 km across a phone. The archive ends at zoom 8, and shows no streets beyond it. */
 export const MAX_ZOOM = 11;
-export const TOWN_LABEL_LAYER_ID = 'town-label';
+export const TOWN_LAYER_ID = 'town';
 export const BASEMAP_CREDITS = '© OpenStreetMap contributors · GeoNames · Natural Earth';
 
 /** The binary logarithm of about 250,000, the population from which a label is semi-bold. */
 const CITY_POPULATION_LOG2 = 18;
 const populationLog2: ExpressionSpecification = ['get', 'populationLog2'];
 const isCity: ExpressionSpecification = ['>=', populationLog2, CITY_POPULATION_LOG2];
+const isTownShown: ExpressionSpecification = ['<=', ['get', 'minZoom'], ['zoom']];
 
 function createLineLayer(
   sourceLayer: string,
@@ -53,25 +54,52 @@ function createSettlementLayer(colors: MapColors): LayerSpecification {
     minzoom: 4,
     paint: {
       'circle-color': colors.settlement,
-      'circle-blur': 0.9,
-      'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], 4, getRadius(4.7), 11, getRadius(10.5)],
+      'circle-blur': 0.25,
+      'circle-radius': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        4,
+        getRadius(4),
+        11,
+        getRadius(9.8),
+      ],
     },
+  };
+}
+
+function createTownLayer(colors: MapColors): LayerSpecification {
+  return {
+    id: TOWN_LAYER_ID,
+    type: 'circle',
+    source: 'basemap',
+    'source-layer': 'town',
+    filter: isTownShown,
+    paint: { 'circle-color': colors.border, 'circle-radius': ['case', isCity, 2, 1.5] },
   };
 }
 
 function createTownLabelLayer(colors: MapColors, language: string): LayerSpecification {
   return {
-    id: TOWN_LABEL_LAYER_ID,
+    id: 'town-label',
     type: 'symbol',
     source: 'basemap',
     'source-layer': 'town',
-    filter: ['<=', ['get', 'minZoom'], ['zoom']],
+    filter: isTownShown,
     layout: {
       'text-field': ['coalesce', ['get', `name_${language}`], ['get', 'name']],
-      'text-font': ['case', isCity, ['literal', ['Inter-SemiBold']], ['literal', ['Inter-Regular']]],
-      'text-size': ['interpolate', ['linear'], populationLog2, 12, 11, 21, 13],
+      'text-font': [
+        'case',
+        isCity,
+        ['literal', ['Inter-SemiBold']],
+        ['literal', ['Inter-Regular']],
+      ],
+      'text-size': ['interpolate', ['linear'], populationLog2, 12, 11, 21, 12.5],
       'text-max-width': 8,
-      'text-padding': 6,
+      'text-padding': 3,
+      // Reports cluster on towns, so the label keeps clear of the town's own position.
+      'text-anchor': 'bottom',
+      'text-offset': ['case', isCity, ['literal', [0, -0.6]], ['literal', [0, -0.3]]],
       'symbol-sort-key': ['-', 0, populationLog2],
     },
     paint: {
@@ -105,12 +133,13 @@ export function createBasemapStyle(
         paint: { 'fill-color': colors.water, 'fill-outline-color': colors.shore },
       },
       createLineLayer('border', colors.border, [0.7, 1.8]),
+      createTownLayer(colors),
       createTownLabelLayer(colors, language),
     ],
   };
 }
 
-/** Reads the towns from the rendered features of the TOWN_LABEL_LAYER_ID layer. */
+/** Reads the towns from the rendered features of the TOWN_LAYER_ID layer. */
 export function parseTowns(features: Feature[], language: string): Town[] {
   return features.flatMap(({ geometry, properties }) => {
     const [longitude, latitude] = geometry.type === 'Point' ? geometry.coordinates : [];

@@ -8,7 +8,10 @@ const createCells = (count) => [{ cellId: '4799_525', count, genera: [] }];
 async function startTwoRequests() {
   const requests = [];
   const fetchCells = () => new Promise((resolve, reject) => requests.push({ resolve, reject }));
-  const store = await launchStore({ ...(await createTestServices()), sightingsApi: { fetchCells } });
+  const store = await launchStore({
+    ...(await createTestServices()),
+    sightingsApi: { fetchCells },
+  });
   const calls = [store.dispatch(loadCells(query)), store.dispatch(loadCells(query))];
   await flushPromises();
   requests[1].resolve(createCells(2));
@@ -35,7 +38,10 @@ test.each([
   ['a failed cache write', (storage) => storage.setItem.mockRejectedValue(new Error('disk full'))],
 ])('%s does not hide the reply', async (_name, breakStorage) => {
   const services = await createTestServices();
-  const store = await launchStore({ ...services, sightingsApi: { fetchCells: async () => createCells(1) } });
+  const store = await launchStore({
+    ...services,
+    sightingsApi: { fetchCells: async () => createCells(1) },
+  });
   breakStorage(services.storage);
   await store.dispatch(loadCells(query));
   expect(store.getState().sightings.snapshots).toMatchObject([{ cells: createCells(1) }]);

@@ -19,8 +19,12 @@ describe('addSnapshot', () => {
   });
 
   test('evicts the oldest snapshots past the cell limit', () => {
-    const [oldest, older, newest] = [0, 1, 2].map((gridLevel) => createSnapshot({ gridLevel }, { cellCount: 2500 }));
-    expect(addSnapshot([older, oldest], newest).map(({ query }) => query.gridLevel)).toEqual([2, 1]);
+    const [oldest, older, newest] = [0, 1, 2].map((gridLevel) =>
+      createSnapshot({ gridLevel }, { cellCount: 2500 }),
+    );
+    expect(addSnapshot([older, oldest], newest).map(({ query }) => query.gridLevel)).toEqual([
+      2, 1,
+    ]);
   });
 });
 

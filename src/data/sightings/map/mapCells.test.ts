@@ -15,7 +15,9 @@ test('a coarse cell is drawn at the mean position of its reports', () => {
 });
 
 test("the user's own report is added to a reply that lacks its cell", () => {
-  expect(getMapCells(createSnapshot([]), [ownReport])).toMatchObject([{ cellId: '4799_525', count: 1 }]);
+  expect(getMapCells(createSnapshot([]), [ownReport])).toMatchObject([
+    { cellId: '4799_525', count: 1 },
+  ]);
 });
 
 test("the user's own report is not counted twice", () => {
@@ -31,6 +33,12 @@ test.each([
   { west: 170, east: 190 },
   { west: -190, east: -170 },
 ])('a view from $west to $east includes both sides of the antimeridian', (longitudes) => {
-  const cells = [175, 0, -175].map((longitude) => ({ count: 1, position: { latitude: 0, longitude } }));
-  expect(listVisibleCells(cells, { south: -1, north: 1, ...longitudes })).toEqual([cells[0], cells[2]]);
+  const cells = [175, 0, -175].map((longitude) => ({
+    count: 1,
+    position: { latitude: 0, longitude },
+  }));
+  expect(listVisibleCells(cells, { south: -1, north: 1, ...longitudes })).toEqual([
+    cells[0],
+    cells[2],
+  ]);
 });

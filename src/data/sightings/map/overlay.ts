@@ -17,9 +17,7 @@ const MAX_EXTRA_RADIUS = 4;
 const SELECTION_GAP = 4;
 
 export type OverlayLayer =
-  | CircleLayerSpecification
-  | FillLayerSpecification
-  | LineLayerSpecification;
+  CircleLayerSpecification | FillLayerSpecification | LineLayerSpecification;
 
 type OverlayRole = 'marker' | 'square' | 'selectedMarker' | 'selectedSquare';
 
@@ -66,7 +64,7 @@ export function createReportOverlay(bounds?: BoundingBox): FeatureCollection {
   return { type: 'FeatureCollection', features };
 }
 
-/** From bottom to top. All of them lie below the town labels. */
+/** From bottom to top, above the basemap. */
 export function createOverlayLayers(colors: MapColors): OverlayLayer[] {
   const createLayerBase = (role: OverlayRole, id: string = role) => ({
     id,

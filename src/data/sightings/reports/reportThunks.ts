@@ -1,12 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import type { AppThunk } from '../../store';
 import type { Report } from '../contract/schemas';
-import {
-  deliveryDeferred,
-  queueChanged,
-  reportAccepted,
-  reportQueued,
-} from '../sightingsSlice';
+import { deliveryDeferred, queueChanged, reportAccepted, reportQueued } from '../sightingsSlice';
 import {
   dropReport,
   enqueueReport,
