@@ -6,16 +6,18 @@ import { getMetresPerPoint, type MapViewport } from '../../data/sightings/map/ge
 import { getScaleBarMetres } from '../../data/sightings/map/scaleBar';
 import { spacing } from '../../data/theme/layout';
 import { useDistanceFormatter } from '../../hooks/map/useDistanceFormatter';
+import { useMapColors } from '../../hooks/map/useMapColors';
 import { useAppSelector } from '../../hooks/useStore';
 import { Text } from '../Text';
 
 export function MapScaleBar({ viewport }: { viewport: MapViewport }): ReactElement {
   const { colors } = useTheme();
+  const { labelHalo } = useMapColors();
   const formatDistance = useDistanceFormatter();
   const metresPerPoint = getMetresPerPoint(viewport);
   const metres = getScaleBarMetres(metresPerPoint, useAppSelector(selectUsesMetricSystem));
   return (
-    <View style={styles.scale}>
+    <View style={[styles.scale, { backgroundColor: labelHalo }]}>
       <Text variant="captionStrong" maxScale={1.3}>
         {formatDistance(metres)}
       </Text>
@@ -25,6 +27,6 @@ export function MapScaleBar({ viewport }: { viewport: MapViewport }): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  scale: { pointerEvents: 'none', marginLeft: spacing.xs },
+  scale: { pointerEvents: 'none', padding: spacing.xs, paddingTop: 0, borderRadius: spacing.xs },
   bar: { height: 5, borderWidth: 1.5, borderTopWidth: 0 },
 });

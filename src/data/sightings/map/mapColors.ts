@@ -3,7 +3,7 @@ import { darkColors, lightColors } from '../../theme/colors';
 /** `single`, `few` and `many` avoid green, which would reassure, and red, which means "seek care". */
 export const lightMapColors = {
   land: '#E3EAD7',
-  settlement: '#EFEFE1',
+  settlement: '#ECEEDF',
   water: '#B5D2D6',
   shore: '#9FC1C6',
   border: '#7F9183',
@@ -13,7 +13,7 @@ export const lightMapColors = {
   labelHalo: '#F6F4EEE6',
   markerOutline: lightColors.surface,
   selection: lightColors.primary,
-  single: '#E5AE2E',
+  single: '#DDA21C',
   few: lightColors.activity3,
   many: '#8A4216',
 };
@@ -21,18 +21,18 @@ export const lightMapColors = {
 export type MapColors = typeof lightMapColors;
 
 export const darkMapColors: MapColors = {
-  land: '#202D25',
-  settlement: '#26342B',
-  water: '#0C1A20',
-  shore: '#1C3640',
-  border: '#6F8576',
-  state: '#3C4C41',
+  land: '#29382F',
+  settlement: '#2F3F35',
+  water: '#10222A',
+  shore: '#2A4C58',
+  border: '#829889',
+  state: '#485A4E',
   label: darkColors.text,
   minorLabel: '#C3CEC5',
-  labelHalo: '#141E18E6',
+  labelHalo: '#1C2821E6',
   markerOutline: darkColors.background,
   selection: darkColors.primary,
-  single: '#A9742F',
+  single: '#B87F35',
   few: '#E8903A',
   many: '#FFD98A',
 };
