@@ -1,3 +1,4 @@
 import type { CameraViews } from '../../src/context/cameraViews';
+import { PreviewCameraView } from './PreviewCameraView';
 
-export const previewCameraViews: CameraViews = {};
+export const previewCameraViews: CameraViews = { CameraView: PreviewCameraView };

@@ -1,3 +1,4 @@
 import type { CameraViews } from '../../context/cameraViews';
+import { NativeCameraView } from './NativeCameraView';
 
-export const nativeCameraViews: CameraViews = {};
+export const nativeCameraViews: CameraViews = { CameraView: NativeCameraView };

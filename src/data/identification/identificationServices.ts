@@ -1,1 +1,10 @@
-export type IdentificationServices = object;
+import type { RunModel } from './pipeline/model';
+
+export interface Classifier {
+  /** Loads the bundled model. Rejects when the runtime or the file cannot be loaded. */
+  loadModel(): Promise<RunModel>;
+}
+
+export interface IdentificationServices {
+  classifier: Classifier;
+}
