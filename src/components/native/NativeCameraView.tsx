@@ -21,6 +21,9 @@ const FORMAT_FILTERS: FormatFilter[] = [
   { autoFocusSystem: 'phase-detection' },
 ];
 
+/** Android retries after this error by itself. The code is missing from the library's types. */
+const RECOVERABLE_ERROR_CODE: string = 'session/recoverable-error';
+
 export function NativeCameraView({
   ref,
   isActive,
@@ -48,8 +51,7 @@ export function NativeCameraView({
   }, [device, onUnavailable]);
 
   function handleError(error: CameraRuntimeError): void {
-    // Android retries these by itself.
-    if (error.code !== 'session/recoverable-error') onUnavailable('cameraFailed');
+    if (isActive && error.code !== RECOVERABLE_ERROR_CODE) onUnavailable('cameraFailed');
   }
 
   if (!device) return null;

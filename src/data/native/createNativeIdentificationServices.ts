@@ -1,13 +1,13 @@
 import { CachesDirectoryPath, copyFileRes, unlink } from '@dr.pogodin/react-native-fs';
 import { Image } from 'react-native';
-import { loadTensorflowModel, type TfliteModel } from 'react-native-fast-tflite';
+import { loadTensorflowModel, type TensorflowModel } from 'react-native-fast-tflite';
 import type { IdentificationServices } from '../identification/identificationServices';
 import { MODEL_INPUT_SIZE, type RunModel } from '../identification/pipeline/model';
 import { CHANNEL_COUNT } from '../identification/pipeline/rgbImage';
 
 const INPUT_BYTE_COUNT = MODEL_INPUT_SIZE ** 2 * CHANNEL_COUNT;
 
-async function loadBundledModel(): Promise<TfliteModel> {
+async function loadBundledModel(): Promise<TensorflowModel> {
   const { uri } = Image.resolveAssetSource(require('../../../assets/models/tick-genus.tflite'));
   if (uri.includes('://')) return loadTensorflowModel({ url: uri }, []);
 

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
+import type { Identification } from '../../data/identification/pipeline/rankGenera';
+import { spacing } from '../../data/theme/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Text } from '../Text';
+import { GenusThumbnail } from './GenusThumbnail';
+
+export function ResultHeadline({
+  identification,
+}: {
+  identification: Identification;
+}): ReactElement {
+  const { t } = useTranslation(['identify', 'species']);
+  const { isLargeText } = useTheme();
+  const { outcome } = identification;
+  const { genus } = identification.rankedGenera[0]!;
+  const titles = { genus, uncertain: t('result.uncertain'), not_a_tick: t('result.notATick') };
+  const isGenus = outcome === 'genus';
+  useAnnouncement(
+    outcome === 'uncertain' ? titles.uncertain : `${t('result.mostLikely')}: ${titles[outcome]}`,
+  );
+
+  if (outcome === 'uncertain') {
+    return (
+      <Text role="heading" variant="title">
+        {titles.uncertain}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.texts}>
+        <Text variant="callout" color="textSecondary">
+          {t('result.mostLikely')}
+        </Text>
+        <Text role="heading" variant="largeTitle" isItalic={isGenus} maxScale={1}>
+          {titles[outcome]}
+        </Text>
+        <Text variant="callout" color={isGenus ? 'textSecondary' : 'text'}>
+          {isGenus ? t(`species:genera.${genus}.summary`) : t('result.notATickAdvice')}
+        </Text>
+      </View>
+      {isGenus && !isLargeText && <GenusThumbnail genus={genus} size={72} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  texts: { flexGrow: 1, flexBasis: 260, flexShrink: 1 },
+});

@@ -1,0 +1,48 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Button } from '../../components/Button';
+import { KeyCandidates } from '../../components/identify/KeyCandidates';
+import { KeyMatchList } from '../../components/identify/KeyMatchList';
+import { KeyQuestionView } from '../../components/identify/KeyQuestionView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { KEY_QUESTIONS, matchGenera, type KeyAnswer } from '../../data/identification/tickKey';
+import type { ScreenProps } from '../../Navigation/routes';
+
+export function TickKeyScreen({ route }: ScreenProps<'TickKey'>): ReactElement {
+  const { t } = useTranslation('identify');
+  const scrollView = useRef<ScrollView>(null);
+  const [answers, setAnswers] = useState<KeyAnswer[]>([]);
+  const question = KEY_QUESTIONS[answers.length];
+  const matches = matchGenera(answers);
+
+  function changeAnswers(nextAnswers: KeyAnswer[]): void {
+    setAnswers(nextAnswers);
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('actions.compare')} />} scrollRef={scrollView}>
+      <KeyCandidates genera={matches.genera} jpegBase64={route.params?.jpegBase64} />
+      {question ? (
+        <KeyQuestionView
+          question={question}
+          onAnswer={(answer) => changeAnswers([...answers, answer])}
+        />
+      ) : (
+        <>
+          <KeyMatchList matches={matches} />
+          <Button variant="tonal" label={t('key.restart')} onPress={() => changeAnswers([])} />
+        </>
+      )}
+      {answers.length > 0 && (
+        <Button
+          variant="plain"
+          label={t('key.previous')}
+          onPress={() => changeAnswers(answers.slice(0, -1))}
+        />
+      )}
+    </Screen>
+  );
+}
