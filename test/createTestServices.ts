@@ -17,7 +17,7 @@ export async function createTestServices({ scenario = prepareEntitled, ...device
     ...core,
     ...createFakeBiteServices(core),
     ...createFakeEntitlementServices(core),
-    ...createFakeIdentificationServices(core),
+    ...createFakeIdentificationServices(),
     ...createFakeSightingServices(core),
     ...createFakeSummaryServices(core),
     StackView: NativeStackView,

@@ -26,7 +26,7 @@ export function createPreviewServices(): Services {
     ...core,
     ...createPreviewBiteServices(core),
     ...createPreviewEntitlementServices(core),
-    ...createPreviewIdentificationServices(core),
+    ...createPreviewIdentificationServices(),
     ...createPreviewSightingServices(),
     ...createPreviewSummaryServices(),
     StackView: PreviewStackView,

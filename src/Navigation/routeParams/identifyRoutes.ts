@@ -1,7 +1,8 @@
-import type { Analysis } from '../../data/identification/analyseImage';
+import type { Analysis } from '../../data/identification/analysis';
+import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 
 export type IdentifyRoutes = {
   Identify: undefined;
   IdentificationResult: Analysis;
-  TickKey: { jpegBase64: string } | undefined;
+  TickKey: { photo: UnsavedPhoto } | undefined;
 };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { AnalysisProblem } from '../../data/identification/analyseImage';
+import type { AnalysisProblem } from '../../data/identification/analysis';
 import { spacing } from '../../data/theme/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
 import { spacing } from '../../data/theme/layout';
 import { useContentWidth } from '../../hooks/useContentWidth';
@@ -11,21 +12,21 @@ const GAP = 6;
 
 interface KeyCandidatesProps {
   genera: readonly Genus[];
-  jpegBase64: string | undefined;
+  photo: UnsavedPhoto | undefined;
 }
 
 /** The six genera beside the user's photo. Those that the answers exclude are faded. */
-export function KeyCandidates({ genera, jpegBase64 }: KeyCandidatesProps): ReactElement {
+export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactElement {
   const { t } = useTranslation('identify');
   // The photo takes two of five columns, and two rows.
-  const columnCount = jpegBase64 ? 5 : GENERA.length;
+  const columnCount = photo ? 5 : GENERA.length;
   const tileSide = Math.floor((useContentWidth() - GAP * (columnCount - 1)) / columnCount);
   const photoSide = 2 * tileSide + GAP;
   return (
     <View style={styles.row}>
-      {jpegBase64 ? (
+      {photo ? (
         <StillImage
-          jpegBase64={jpegBase64}
+          photo={photo}
           style={{ width: photoSide, height: photoSide, borderRadius: tileSide * 0.22 }}
         />
       ) : null}

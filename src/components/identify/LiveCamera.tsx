@@ -87,7 +87,7 @@ export function LiveCamera({
           isCameraReady={Boolean(capabilities && layout)}
           isModelLoading={isModelLoading}
           isAnalysing={analyser.isAnalysing}
-          onCapture={() => analyser.analyseStill(() => camera.current!.captureStill(layout!))}
+          onCapture={() => analyser.analyseCapture(() => camera.current!.captureStill(layout!))}
           onChoosePhoto={analyser.analyseLibraryPhoto}
           onCompare={onCompare}
         />

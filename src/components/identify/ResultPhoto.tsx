@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../context/ThemeContext';
+import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 import { radius, spacing } from '../../data/theme/layout';
 import { IconButton } from '../IconButton';
 import { StillImage } from './StillImage';
@@ -10,21 +11,21 @@ import { StillImage } from './StillImage';
 const WINDOW_HEIGHT_FRACTION = 0.24;
 
 interface ResultPhotoProps {
-  jpegBase64: string;
+  photo: UnsavedPhoto;
   onBack(): void;
 }
 
 /** The still in its frame, on a blurred copy. The result's panel overlaps the bottom edge. */
-export function ResultPhoto({ jpegBase64, onBack }: ResultPhotoProps): ReactElement {
+export function ResultPhoto({ photo, onBack }: ResultPhotoProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const top = useSafeAreaInsets().top + spacing.md;
   const side = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   return (
     <View style={[styles.container, { paddingTop: top }]}>
-      <StillImage isDecorative jpegBase64={jpegBase64} blurRadius={24} style={styles.backdrop} />
+      <StillImage isDecorative photo={photo} blurRadius={24} style={styles.backdrop} />
       <StillImage
-        jpegBase64={jpegBase64}
+        photo={photo}
         style={[styles.photo, { width: side, height: side, borderColor: colors.onHero }]}
       />
       <IconButton

@@ -1,20 +1,21 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, type ImageProps } from 'react-native';
+import { getUnsavedPhotoUri, type UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 
-interface StillImageProps extends Pick<ImageProps, 'style' | 'blurRadius' | 'resizeMode'> {
-  jpegBase64: string;
+interface StillImageProps extends Pick<ImageProps, 'style' | 'blurRadius'> {
+  photo: UnsavedPhoto;
   isDecorative?: boolean;
 }
 
 /** Shows a still from memory. */
 export function StillImage({
-  jpegBase64,
+  photo,
   isDecorative = false,
   ...imageProps
 }: StillImageProps): ReactElement {
   const { t } = useTranslation('identify');
-  const source = useMemo(() => ({ uri: `data:image/jpeg;base64,${jpegBase64}` }), [jpegBase64]);
+  const source = useMemo(() => ({ uri: getUnsavedPhotoUri(photo) }), [photo]);
   return (
     <Image
       source={source}

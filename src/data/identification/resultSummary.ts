@@ -1,3 +1,5 @@
+import type { IdentifiedTick } from '../bites/bitesSlice';
+import type { Analysis } from './analysis';
 import type { Label } from './pipeline/model';
 import type { Identification } from './pipeline/rankGenera';
 
@@ -10,7 +12,7 @@ export interface ScoreRow {
 }
 
 /** Rounds down, so that an uncertain score never reads 50%, and never claims 100%. */
-export function getDisplayedPercent(score: number): number {
+function getDisplayedPercent(score: number): number {
   return Math.min(Math.floor(score * 100), MAXIMUM_PERCENT);
 }
 
@@ -19,4 +21,11 @@ export function listScoreRows({ topLabel, rankedGenera, scores }: Identification
   const genera = rankedGenera.slice(0, LISTED_GENUS_COUNT).map(({ genus }) => genus);
   const labels: Label[] = topLabel === 'not_a_tick' ? [topLabel, ...genera] : genera;
   return labels.map((label) => ({ label, percent: getDisplayedPercent(scores[label]) }));
+}
+
+/** An uncertain or negative result gives its photo to the bite, but no genus. */
+export function toIdentifiedTick({ identification, photo }: Analysis): IdentifiedTick {
+  if (identification.outcome !== 'genus') return { photo, genus: null, genusConfidence: null };
+  const { genus, score } = identification.rankedGenera[0]!;
+  return { photo, genus, genusConfidence: getDisplayedPercent(score) / 100 };
 }

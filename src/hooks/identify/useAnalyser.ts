@@ -1,64 +1,68 @@
 import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import {
-  analyseImage,
+  analysePhoto,
+  analyseStill,
   type Analysis,
+  type AnalysisOptions,
   type AnalysisProblem,
-} from '../../data/identification/analyseImage';
-import { decodePhoto, PICKED_PHOTO_SIDE } from '../../data/identification/image/decodePhoto';
+} from '../../data/identification/analysis';
+import { PICKED_PHOTO_SIDE } from '../../data/identification/image/decodePhoto';
 import type { RgbImage } from '../../data/identification/pipeline/rgbImage';
+import { pickPhoto } from '../../data/photos/pickPhoto';
 import { useAsyncAction } from '../useAsyncAction';
 import { useRegion } from '../useRegion';
 import type { ModelState } from './useModel';
 
-/** Resolves to null when the user cancels. */
-type ImageSource = () => Promise<RgbImage | AnalysisProblem | null>;
+/** Resolves to undefined when the user cancels. */
+type Attempt = (options: AnalysisOptions) => Promise<Analysis | AnalysisProblem | undefined>;
 
 export interface Analyser {
   /** The photo picker is open. */
   isPicking: boolean;
   isAnalysing: boolean;
   problem: AnalysisProblem | undefined;
-  analyseStill(captureStill: () => Promise<RgbImage>): void;
+  analyseCapture(captureStill: () => Promise<RgbImage>): void;
   analyseLibraryPhoto(): void;
   clearProblem(): void;
 }
 
+function waitForNextFrame(): Promise<unknown> {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+}
+
 export function useAnalyser(model: ModelState, onResult: (analysis: Analysis) => void): Analyser {
-  const { photoPicker } = useServices();
+  const services = useServices();
   const { establishedGenera } = useRegion();
   const [isPicking, setIsPicking] = useState(false);
   const [problem, setProblem] = useState<AnalysisProblem>();
 
-  const analysis = useAsyncAction(async (getImage: ImageSource) => {
+  const action = useAsyncAction(async (attempt: Attempt) => {
     if (model.status !== 'ready') return;
     setProblem(undefined);
-    try {
-      const image = await getImage();
-      if (image === null) return;
-      if (typeof image === 'string') return setProblem(image);
-      const result = await analyseImage(image, model.runModel, establishedGenera);
-      if (typeof result === 'string') return setProblem(result);
-      onResult(result);
-    } catch {
-      setProblem('failed');
-    }
+    const options = { runModel: model.runModel, establishedGenera };
+    const result = await attempt(options).catch(() => 'failed' as const);
+    if (typeof result === 'object') onResult(result);
+    else setProblem(result);
   });
 
-  const pickImage: ImageSource = async () => {
+  const pickAndAnalyse: Attempt = async (options) => {
     setIsPicking(true);
-    const bytes = await PICK(photoPicker, PICKED_PHOTO_SIDE).finally(() => setIsPicking(false));
+    const pick = await pickPhoto(services, 'library', PICKED_PHOTO_SIDE);
+    setIsPicking(false);
+    if (pick.status !== 'picked') return pick.status === 'cancelled' ? undefined : 'unreadable';
     // The analysing state must reach the screen before decoding blocks the thread.
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    return bytes && decodePhoto(bytes);
+    await waitForNextFrame();
+    return analysePhoto(pick.photo, options);
   };
 
   return {
     isPicking,
-    isAnalysing: analysis.isPending && !isPicking,
+    isAnalysing: action.isPending && !isPicking,
     problem,
-    analyseStill: analysis.run,
-    analyseLibraryPhoto: () => analysis.run(pickImage),
+    analyseCapture: (captureStill) =>
+      action.run(async (options) => analyseStill(await captureStill(), options)),
+    analyseLibraryPhoto: () => action.run(pickAndAnalyse),
     clearProblem: () => setProblem(undefined),
   };
 }

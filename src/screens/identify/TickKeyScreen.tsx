@@ -24,7 +24,7 @@ export function TickKeyScreen({ route }: ScreenProps<'TickKey'>): ReactElement {
 
   return (
     <Screen header={<ScreenHeader title={t('actions.compare')} />} scrollRef={scrollView}>
-      <KeyCandidates genera={matches.genera} jpegBase64={route.params?.jpegBase64} />
+      <KeyCandidates genera={matches.genera} photo={route.params?.photo} />
       {question ? (
         <KeyQuestionView
           question={question}

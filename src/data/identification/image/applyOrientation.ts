@@ -1,8 +1,8 @@
 import { CHANNEL_COUNT, type RgbImage } from '../pipeline/rgbImage';
 
-/** Returns `image` as it is displayed under the EXIF `orientation`, 1 to 8. */
+/** Returns `image` as it is displayed under the EXIF `orientation`. Invalid values are ignored. */
 export function applyOrientation(image: RgbImage, orientation: number): RgbImage {
-  if (orientation === 1) return image;
+  if (orientation < 2 || orientation > 8) return image;
   const isTransposed = orientation >= 5;
   const isSourceXReversed = [2, 3, 7, 8].includes(orientation);
   const isSourceYReversed = [3, 4, 6, 7].includes(orientation);

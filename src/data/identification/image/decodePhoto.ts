@@ -1,8 +1,10 @@
 import UPNG from '@pdf-lib/upng';
+import { toByteArray } from 'base64-js';
 import { decode } from 'jpeg-js';
+import { readJpegOrientation } from '../../photos/stripJpegMetadata';
+import type { UnsavedPhoto } from '../../photos/unsavedPhoto';
 import type { RgbImage } from '../pipeline/rgbImage';
 import { applyOrientation } from './applyOrientation';
-import { readExifOrientation } from './readExifOrientation';
 import { convertFromRgba } from './rgba';
 
 /** The side that the photo picker scales to, natively. Decoding in JavaScript is slow on Hermes. */
@@ -10,7 +12,6 @@ export const PICKED_PHOTO_SIDE = 960;
 /** Applies when the picker could not scale a photo and returned the original. */
 const MAXIMUM_MEGAPIXELS = 4;
 
-const PNG_FIRST_BYTE = 0x89;
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
 
@@ -20,10 +21,8 @@ function decodeJpeg(bytes: Uint8Array): RgbImage | 'tooLarge' {
   try {
     const options = { formatAsRGBA: false, maxResolutionInMP: MAXIMUM_MEGAPIXELS };
     const jpeg = decode(bytes, { ...options, useTArray: true });
-    // `exifBuffer` is missing from jpeg-js's types. One padding byte precedes its TIFF structure.
-    const { exifBuffer } = jpeg as { exifBuffer?: Uint8Array };
     const image = { width: jpeg.width, height: jpeg.height, pixels: jpeg.data };
-    return exifBuffer ? applyOrientation(image, readExifOrientation(exifBuffer.subarray(1))) : image;
+    return applyOrientation(image, readJpegOrientation(bytes));
   } catch (error) {
     if (String(error).includes('maxResolutionInMP')) return 'tooLarge';
     throw error;
@@ -39,10 +38,11 @@ function decodePng(bytes: Uint8Array): RgbImage | 'tooLarge' {
   return convertFromRgba(new Uint8Array(UPNG.toRGBA8(png)[0]!), png.width, png.height);
 }
 
-/** Decodes a JPEG or a PNG, the formats that the photo picker returns, to an upright image. */
-export function decodePhoto(bytes: Uint8Array): RgbImage | DecodingProblem {
+/** Decodes to an upright image. The size limit is checked on the header, before any pixel. */
+export function decodePhoto({ format, base64 }: UnsavedPhoto): RgbImage | DecodingProblem {
   try {
-    return bytes[0] === PNG_FIRST_BYTE ? decodePng(bytes) : decodeJpeg(bytes);
+    const bytes = toByteArray(base64);
+    return format === 'png' ? decodePng(bytes) : decodeJpeg(bytes);
   } catch {
     return 'unreadable';
   }
