@@ -38,7 +38,9 @@ export function AttachSheet({
 
   const attachment = useAsyncAction(async ({ id, genus, genusConfidence }: Bite) => {
     // A result without a genus leaves the bite's own genus in place.
-    await dispatch(attachIdentifiedTick(id, tick.genus ? tick : { ...tick, genus, genusConfidence }));
+    await dispatch(
+      attachIdentifiedTick(id, tick.genus ? tick : { ...tick, genus, genusConfidence }),
+    );
     onAttached(id);
   });
 

@@ -4,15 +4,15 @@ import type { CameraProblem } from '../../context/cameraViews';
 import type { Analyser } from '../../hooks/identify/useAnalyser';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { EmptyStateIllustration, type EmptyStateScene } from '../illustrations/EmptyStateIllustration';
+import {
+  EmptyStateIllustration,
+  type EmptyStateScene,
+} from '../illustrations/EmptyStateIllustration';
 import { Notice } from '../Notice';
 import { Screen } from '../Screen';
 
 export type UnavailableReason =
-  | 'permissionRequestable'
-  | 'permissionDenied'
-  | 'modelFailed'
-  | CameraProblem;
+  'permissionRequestable' | 'permissionDenied' | 'modelFailed' | CameraProblem;
 
 const SCENES: Record<UnavailableReason, EmptyStateScene> = {
   permissionRequestable: 'camera',

@@ -7,6 +7,12 @@ import { radius } from '../../data/theme/layout';
 
 const SCRIM_OPACITY = 0.62;
 
+interface FramingGuideProps {
+  layout: GuideLayout;
+  /** Dims the view outside the guide. A search through fur needs the whole view. */
+  hasScrim: boolean;
+}
+
 function createGuidePath({ width, height, guideSide }: GuideLayout): string {
   const r = radius.sheet;
   const edge = guideSide - 2 * r;
@@ -17,8 +23,8 @@ function createGuidePath({ width, height, guideSide }: GuideLayout): string {
   );
 }
 
-/** Dims the camera view outside the square that a capture takes. */
-export function FramingGuide({ layout }: { layout: GuideLayout }): ReactElement {
+/** Outlines the square that a capture takes. */
+export function FramingGuide({ layout, hasScrim }: FramingGuideProps): ReactElement {
   const { colors } = useTheme();
   const { width, height } = layout;
   const guidePath = createGuidePath(layout);
@@ -28,7 +34,7 @@ export function FramingGuide({ layout }: { layout: GuideLayout }): ReactElement 
         d={`M0 0H${width}V${height}H0z${guidePath}`}
         fillRule="evenodd"
         fill="black"
-        fillOpacity={SCRIM_OPACITY}
+        fillOpacity={hasScrim ? SCRIM_OPACITY : 0}
       />
       <Path d={guidePath} fill="none" stroke={colors.onHero} strokeWidth={2.5} />
     </Svg>

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
-import { spacing } from '../../data/theme/layout';
+import { radius, spacing } from '../../data/theme/layout';
 import { useContentWidth } from '../../hooks/useContentWidth';
+import { IconCircle } from '../IconCircle';
+import { Touchable } from '../Touchable';
 import { GenusThumbnail } from './GenusThumbnail';
 import { StillImage } from './StillImage';
 
@@ -18,18 +20,31 @@ interface KeyCandidatesProps {
 /** The six genera beside the user's photo. Those that the answers exclude are faded. */
 export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactElement {
   const { t } = useTranslation('identify');
-  // The photo takes two of five columns, and two rows.
-  const columnCount = photo ? 5 : GENERA.length;
-  const tileSide = Math.floor((useContentWidth() - GAP * (columnCount - 1)) / columnCount);
-  const photoSide = 2 * tileSide + GAP;
+  const contentWidth = useContentWidth();
+  const [isEnlarged, setIsEnlarged] = useState(false);
+  const isPhotoBeside = photo !== undefined && !isEnlarged;
+  // Beside the genera, the photo takes two of five columns and both rows.
+  const columnCount = isPhotoBeside ? 5 : GENERA.length;
+  const tileSide = Math.floor((contentWidth - GAP * (columnCount - 1)) / columnCount);
+  const photoSide = isEnlarged ? contentWidth : 2 * tileSide + GAP;
   return (
-    <View style={styles.row}>
-      {photo ? (
-        <StillImage
-          photo={photo}
-          style={{ width: photoSide, height: photoSide, borderRadius: tileSide * 0.22 }}
-        />
-      ) : null}
+    <View style={[styles.container, isPhotoBeside && styles.row]}>
+      {photo && (
+        <Touchable
+          label={t('key.enlargePhoto')}
+          aria-expanded={isEnlarged}
+          onPress={() => setIsEnlarged(!isEnlarged)}
+        >
+          <StillImage
+            isDecorative
+            photo={photo}
+            style={[styles.photo, { width: photoSide, height: photoSide }]}
+          />
+          <View style={styles.enlargeIcon}>
+            <IconCircle name={isEnlarged ? 'arrow-collapse' : 'arrow-expand'} size={28} />
+          </View>
+        </Touchable>
+      )}
       <View
         accessible
         role="img"
@@ -47,7 +62,10 @@ export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: GAP, marginBottom: spacing.xs },
-  grid: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  container: { gap: GAP, marginBottom: spacing.xs },
+  row: { flexDirection: 'row' },
+  photo: { borderRadius: radius.control },
+  enlargeIcon: { position: 'absolute', right: GAP, bottom: GAP },
+  grid: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   excluded: { opacity: 0.18 },
 });

@@ -72,7 +72,7 @@ export function LiveCamera({
           onReady={setCapabilities}
           onUnavailable={onUnavailable}
         />
-        {layout && <FramingGuide layout={layout} />}
+        {layout && <FramingGuide layout={layout} hasScrim={!settings.isInverted} />}
         <FocusTarget onFocus={(point) => camera.current?.focusAt(point)} />
         <View style={styles.controls}>
           <CameraControls

@@ -11,7 +11,7 @@ interface ResultNoteProps {
   isWarning?: boolean;
 }
 
-/** A caveat, more compact than a Notice because a result can carry three. */
+/** A caveat, more compact than a Notice because a result can carry two. */
 export function ResultNote({ icon, message, isWarning = false }: ResultNoteProps): ReactElement {
   const { colors, isLargeText } = useTheme();
   const color = isWarning ? 'warning' : 'textSecondary';

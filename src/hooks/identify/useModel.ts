@@ -3,9 +3,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { RunModel } from '../../data/identification/pipeline/model';
 
 export type ModelState =
-  | { status: 'loading' }
-  | { status: 'failed' }
-  | { status: 'ready'; runModel: RunModel };
+  { status: 'loading' } | { status: 'failed' } | { status: 'ready'; runModel: RunModel };
 
 /** Loads the model on mount. A tab mounts when it is first opened, so launch does not pay for it. */
 export function useModel(): { model: ModelState; reloadModel(): void } {

@@ -11,6 +11,7 @@ import { ScoreBars } from '../../components/identify/ScoreBars';
 import { LightStatusBar } from '../../components/LightStatusBar';
 import { ListRow } from '../../components/ListRow';
 import { screenStyles } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
 import { toIdentifiedTick } from '../../data/identification/resultSummary';
 import { radius, spacing } from '../../data/theme/layout';
@@ -54,6 +55,14 @@ export function IdentificationResultScreen({
           <View style={screenStyles.content}>
             <ResultHeadline identification={identification} />
             <ScoreBars identification={identification} />
+            {downweightedGenera.length > 0 && (
+              <Text variant="caption" color="textSecondary">
+                {t('result.regionalWeighting', {
+                  region: region.name,
+                  genera: downweightedGenera.join(', '),
+                })}
+              </Text>
+            )}
             {hasGenus && isLowConfidence && (
               <ResultNote isWarning icon="alert-outline" message={t('result.lowConfidence')} />
             )}
@@ -63,15 +72,6 @@ export function IdentificationResultScreen({
               {hasGenus ? compareButton : attachButton}
               <Button variant="plain" label={t('actions.retake')} onPress={navigation.goBack} />
             </View>
-            {downweightedGenera.length > 0 && (
-              <ResultNote
-                icon="map-marker-outline"
-                message={t('result.regionalWeighting', {
-                  region: region.name,
-                  genera: downweightedGenera.join(', '),
-                })}
-              />
-            )}
             <View style={[styles.removal, { borderColor: colors.border }]}>
               <ListRow
                 icon="medical-bag"

@@ -1,6 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CameraUnavailable, type UnavailableReason } from '../../components/identify/CameraUnavailable';
+import {
+  CameraUnavailable,
+  type UnavailableReason,
+} from '../../components/identify/CameraUnavailable';
 import { LiveCamera } from '../../components/identify/LiveCamera';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import type { CameraProblem } from '../../context/cameraViews';
@@ -25,7 +28,10 @@ export function IdentifyScreen({ navigation }: ScreenProps<'Identify'>): ReactEl
   }
 
   const remedies = {
-    permissionRequestable: { label: t('actions.allowCamera'), onPress: permission.requestPermission },
+    permissionRequestable: {
+      label: t('actions.allowCamera'),
+      onPress: permission.requestPermission,
+    },
     permissionDenied: { label: t('common:actions.openSettings'), onPress: permission.openSettings },
     modelFailed: { label: t('common:actions.retry'), onPress: reloadModel },
     cameraFailed: { label: t('common:actions.retry'), onPress: () => setCameraProblem(undefined) },
@@ -39,6 +45,7 @@ export function IdentifyScreen({ navigation }: ScreenProps<'Identify'>): ReactEl
 
   if (!permission.status) return <LoadingIndicator />;
   const reason = getUnavailableReason();
-  if (reason) return <CameraUnavailable reason={reason} remedy={remedies[reason]} {...sharedProps} />;
+  if (reason)
+    return <CameraUnavailable reason={reason} remedy={remedies[reason]} {...sharedProps} />;
   return <LiveCamera onUnavailable={setCameraProblem} {...sharedProps} />;
 }

@@ -55,6 +55,7 @@ export const screenStates = [
       await app.context.route(MODEL_URL, () => {});
       await installFakeWebcam(app.page, 'ixodes');
       await allowCamera(app);
+      await app.page.getByRole('switch', { name: app.t('identify:camera.torch') }).waitFor();
     },
   },
   {
