@@ -2,7 +2,16 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createScores, LABELS } from '../src/data/identification/pipeline/model';
 import { readImage } from '../tools/classifier/readImage';
 import { createTestServices } from './createTestServices';
+import { createFakeIdentificationServices } from './fakes/createFakeIdentificationServices';
 import { advanceTimers, openTab, press, renderApp } from './renderApp';
+
+/** For `beforeAll`: LiteRT reads its files in real time, so it loads before timers are faked. */
+export async function preloadShippedModel() {
+  // It warns that Node has no WebGPU.
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await createFakeIdentificationServices().classifier.loadModel();
+  warn.mockRestore();
+}
 
 export function readTestImage(name) {
   return readImage(`test/images/${name}.jpg`);

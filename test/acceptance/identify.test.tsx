@@ -1,11 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { createFakeIdentificationServices } from '../fakes/createFakeIdentificationServices';
-import { capture, createIdentifyServices, openIdentifyTab, readTestImage } from '../identifyTab';
+import {
+  capture,
+  createIdentifyServices,
+  openIdentifyTab,
+  preloadShippedModel,
+  readTestImage,
+} from '../identifyTab';
 
 const NO_GENUS_HEADING = /^(Not a tick|Uncertain — compare with the guide)$/;
 
-// The runtime reads its files in real time, so it loads before the timers are faked.
-beforeAll(() => createFakeIdentificationServices().classifier.loadModel());
+beforeAll(preloadShippedModel);
 
 async function photograph(imageName) {
   const services = await createIdentifyServices();

@@ -1,13 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import sharp from 'sharp';
-import { createFakeIdentificationServices } from '../fakes/createFakeIdentificationServices';
-import { createIdentifyServices, openIdentifyTab } from '../identifyTab';
+import { createIdentifyServices, openIdentifyTab, preloadShippedModel } from '../identifyTab';
 import { advanceTimers, press } from '../renderApp';
 
 const openTickImage = () => sharp('test/images/ixodes.jpg');
 
-// The runtime reads its files in real time, so it loads before the timers are faked.
-beforeAll(() => createFakeIdentificationServices().classifier.loadModel());
+beforeAll(preloadShippedModel);
 
 async function choosePhoto(file) {
   const services = await createIdentifyServices();
