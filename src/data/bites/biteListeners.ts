@@ -3,10 +3,10 @@ import { selectLocale } from '../content/i18n/languageSelectors';
 import { appLaunched, appResumed } from '../device/deviceSlice';
 import { reconcileReminders, requestReminderPermission } from '../reminders/reminderThunks';
 import type { StartListening } from '../store';
-import { biteDeleted, biteLogged, biteSaved } from './bitesSlice';
+import { bitesDeleted, biteLogged, biteSaved } from './bitesSlice';
 import { loadBites } from './loadBites';
 
-const isLogChange = isAnyOf(biteSaved, biteDeleted);
+const isLogChange = isAnyOf(biteSaved, bitesDeleted);
 
 export function addBiteListeners(startListening: StartListening): void {
   startListening({

@@ -7,6 +7,11 @@ export const BITE_KEY_PREFIX = 'bite/';
 /** Parsing this many bites at a time keeps the interface responsive while a long log loads. */
 const BATCH_SIZE = 20;
 
+export interface StoredLog {
+  bites: Bite[];
+  unreadableBiteIds: string[];
+}
+
 export function getBiteKey(biteId: string): string {
   return BITE_KEY_PREFIX + biteId;
 }
@@ -32,9 +37,7 @@ async function readTexts(storage: KeyValueStorage, keys: string[]): Promise<(str
 }
 
 /** Rejects only when the keys cannot be listed. */
-export async function readBites(
-  storage: KeyValueStorage,
-): Promise<{ bites: Bite[]; unreadableBiteIds: string[] }> {
+export async function readBites(storage: KeyValueStorage): Promise<StoredLog> {
   const biteIds = await listBiteIds(storage);
   const bites: Bite[] = [];
   const unreadableBiteIds: string[] = [];

@@ -1,17 +1,10 @@
 import { v4 as createUuid } from 'uuid';
 import type { UnsavedPhoto } from '../photos/unsavedPhoto';
-import { recordReadable } from '../storage/storageSlice';
 import type { AppThunk } from '../store';
 import { getPhotoFileNames, getSubjectKey, type Bite, type BiteDetails } from './bite';
-import { BITE_KEY_PREFIX, getBiteKey, listBiteIds } from './biteRecords';
-import { selectActiveBites, selectBiteById } from './biteSelectors';
-import {
-  biteDeleted,
-  biteLogged,
-  bitesLoaded,
-  stagedTickChanged,
-  type IdentifiedTick,
-} from './bitesSlice';
+import { getBiteKey, listBiteIds } from './biteRecords';
+import { selectActiveBites, selectAllBites, selectBiteById } from './biteSelectors';
+import { biteLogged, bitesDeleted, stagedTickChanged, type IdentifiedTick } from './bitesSlice';
 import {
   commitBite,
   createPhotoFile,
@@ -19,7 +12,8 @@ import {
   enqueueBiteTask,
   requireBite,
 } from './biteTransactions';
-import { filterSiblings, inheritSharedAnswers } from './checks';
+import { filterSiblings, inheritSharedAnswers, removeSharedAnswers } from './checks';
+import { replaceLog } from './loadBites';
 
 /** Returns `bite` with the general answers that its subject has given on other running watches. */
 function addSharedAnswers(bite: Bite): AppThunk<Bite> {
@@ -53,12 +47,10 @@ export function saveBite(
       };
       if (photo !== undefined) bite.photoFileName = newPhoto?.fileName ?? null;
       if (previous && getSubjectKey(previous) !== getSubjectKey(bite)) {
-        // Copies of the previous subject's answers stay only with the bites that they came from.
-        const sources = filterSiblings(previous, getState().bites.bites);
-        bite.checks = bite.checks.filter(
-          ({ date, isSkinChecked }) =>
-            isSkinChecked || !sources.some(({ checks }) => checks.some((c) => c.date === date)),
-        );
+        bite.checks = removeSharedAnswers(
+          previous,
+          filterSiblings(previous, selectAllBites(getState())),
+        ).checks;
       }
       await dispatch(commitBite(dispatch(addSharedAnswers(bite)), newPhoto));
       if (!previous) dispatch(biteLogged());
@@ -73,14 +65,14 @@ export function setWatchClosed(biteId: string, isClosed: boolean): AppThunk<Prom
     });
 }
 
-/** Sets the genus. The photo becomes the bite's photo, or an observation if it already has one. */
+/** Sets the genus, if any. The photo becomes the bite's, or an observation if the bite has one. */
 export function attachIdentifiedTick(
   biteId: string,
   { photo, genus, genusConfidence }: IdentifiedTick,
 ): AppThunk<Promise<void>> {
   return (dispatch, getState, { services }) =>
     enqueueBiteTask(() => {
-      const bite = { ...requireBite(getState(), biteId), genus, genusConfidence };
+      const bite = { ...requireBite(getState(), biteId), ...(genus && { genus, genusConfidence }) };
       const newPhoto = createPhotoFile(biteId, photo);
       if (bite.photoFileName === null) {
         return dispatch(commitBite({ ...bite, photoFileName: newPhoto.fileName }, newPhoto));
@@ -114,7 +106,7 @@ export function deleteBite(biteId: string): AppThunk<Promise<void>> {
       const bite = selectBiteById(getState(), biteId);
       if (!bite) return;
       await services.storage.removeItem(getBiteKey(biteId));
-      dispatch(biteDeleted(biteId));
+      dispatch(bitesDeleted([biteId]));
       await dispatch(discardPhotos(getPhotoFileNames(bite)));
     });
 }
@@ -123,13 +115,16 @@ export function deleteBite(biteId: string): AppThunk<Promise<void>> {
 export function deleteAllBites(): AppThunk<Promise<void>> {
   return (dispatch, _getState, { services: { storage, photoStorage } }) =>
     enqueueBiteTask(async () => {
-      for (const biteId of await listBiteIds(storage)) {
-        await storage.removeItem(getBiteKey(biteId));
-        dispatch(biteDeleted(biteId));
-        dispatch(recordReadable(getBiteKey(biteId)));
+      const deletedIds: string[] = [];
+      try {
+        for (const biteId of await listBiteIds(storage)) {
+          await storage.removeItem(getBiteKey(biteId));
+          deletedIds.push(biteId);
+        }
+        dispatch(replaceLog({ bites: [], unreadableBiteIds: [] }));
+      } finally {
+        dispatch(bitesDeleted(deletedIds));
       }
-      dispatch(bitesLoaded({ bites: [], unreadableBiteIds: [] }));
-      dispatch(recordReadable(BITE_KEY_PREFIX));
       for (const fileName of await photoStorage.listPhotos()) {
         await photoStorage.deletePhoto(fileName);
       }

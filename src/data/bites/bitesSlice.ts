@@ -1,6 +1,7 @@
 import { createAction, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import type { UnsavedPhoto } from '../photos/unsavedPhoto';
 import type { Bite } from './bite';
+import type { StoredLog } from './biteRecords';
 
 /** A result of the identifier, with the photo that it was made from. */
 export interface IdentifiedTick extends Pick<Bite, 'genus' | 'genusConfidence'> {
@@ -40,7 +41,7 @@ export const bitesSlice = createSlice({
   name: 'bites',
   initialState,
   reducers: {
-    bitesLoaded(state, { payload }: PayloadAction<{ bites: Bite[]; unreadableBiteIds: string[] }>) {
+    bitesLoaded(state, { payload }: PayloadAction<StoredLog>) {
       state.loadStatus = 'loaded';
       state.bites = [...payload.bites].sort(compareNewestFirst);
       state.unreadableBiteIds = payload.unreadableBiteIds;
@@ -56,9 +57,10 @@ export const bitesSlice = createSlice({
       bites[index < 0 ? bites.length : index] = bite;
       state.bites = isOrderUnchanged ? bites : bites.sort(compareNewestFirst);
     },
-    biteDeleted(state, { payload: biteId }: PayloadAction<string>) {
-      state.bites = (original(state.bites) ?? []).filter(({ id }) => id !== biteId);
-      state.unreadableBiteIds = state.unreadableBiteIds.filter((id) => id !== biteId);
+    bitesDeleted(state, { payload }: PayloadAction<string[]>) {
+      const deletedIds = new Set(payload);
+      state.bites = (original(state.bites) ?? []).filter(({ id }) => !deletedIds.has(id));
+      state.unreadableBiteIds = state.unreadableBiteIds.filter((id) => !deletedIds.has(id));
     },
     stagedTickChanged(state, { payload }: PayloadAction<BitesState['stagedTick']>) {
       state.stagedTick = payload;
@@ -70,8 +72,8 @@ export const bitesSlice = createSlice({
 });
 
 export const {
-  biteDeleted,
   biteSaved,
+  bitesDeleted,
   bitesLoaded,
   bitesLoadFailed,
   reminderStatusChanged,

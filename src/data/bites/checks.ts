@@ -102,3 +102,11 @@ export function inheritSharedAnswers(bite: Bite, siblings: Bite[], now: DateTime
       return setCheck(result, date, { symptoms: merged, isSkinChecked: false }, now);
     }, bite);
 }
+
+/** Removes the answers that `bite` only copied, if one of `siblings` still holds the original. */
+export function removeSharedAnswers(bite: Bite, siblings: Bite[]): Bite {
+  const checks = bite.checks.filter(
+    ({ date, isSkinChecked }) => isSkinChecked || !siblings.some((other) => findCheck(other, date)),
+  );
+  return { ...bite, checks };
+}

@@ -1,7 +1,7 @@
-import { recordReadable, recordUnreadable } from '../storage/storageSlice';
+import { recordReadable, recordUnreadable, selectUnreadableKeys } from '../storage/storageSlice';
 import type { AppThunk } from '../store';
 import { getPhotoFileNames } from './bite';
-import { BITE_KEY_PREFIX, getBiteKey, readBites } from './biteRecords';
+import { BITE_KEY_PREFIX, getBiteKey, readBites, type StoredLog } from './biteRecords';
 import { bitesLoaded, bitesLoadFailed } from './bitesSlice';
 import { discardPhotos, enqueueBiteTask, getPhotoOwnerId } from './biteTransactions';
 
@@ -18,9 +18,20 @@ function deleteOrphanedPhotos(): AppThunk<Promise<void>> {
   };
 }
 
+/** Puts `log` in the state, and reports exactly its unreadable records. */
+export function replaceLog(log: StoredLog): AppThunk {
+  return (dispatch, getState) => {
+    selectUnreadableKeys(getState())
+      .filter((key) => key.startsWith(BITE_KEY_PREFIX))
+      .forEach((key) => dispatch(recordReadable(key)));
+    log.unreadableBiteIds.forEach((biteId) => dispatch(recordUnreadable(getBiteKey(biteId))));
+    dispatch(bitesLoaded(log));
+  };
+}
+
 /** Never rejects, and never writes a record: what cannot be read is reported in the state. */
 export function loadBites(): AppThunk<Promise<void>> {
-  return (dispatch, getState, { services }) =>
+  return (dispatch, _getState, { services }) =>
     enqueueBiteTask(async () => {
       const result = await readBites(services.storage).catch(() => undefined);
       if (!result) {
@@ -28,10 +39,7 @@ export function loadBites(): AppThunk<Promise<void>> {
         dispatch(recordUnreadable(BITE_KEY_PREFIX));
         return;
       }
-      const previousKeys = [BITE_KEY_PREFIX, ...getState().bites.unreadableBiteIds.map(getBiteKey)];
-      previousKeys.forEach((key) => dispatch(recordReadable(key)));
-      result.unreadableBiteIds.forEach((biteId) => dispatch(recordUnreadable(getBiteKey(biteId))));
-      dispatch(bitesLoaded(result));
+      dispatch(replaceLog(result));
       await dispatch(deleteOrphanedPhotos());
     });
 }

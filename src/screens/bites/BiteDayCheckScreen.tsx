@@ -24,7 +24,7 @@ export function BiteDayCheckScreen({
   route,
 }: ScreenProps<'BiteDayCheck'>): ReactElement {
   const { biteId, date } = route.params;
-  const { t } = useTranslation('bites');
+  const { t } = useTranslation(['bites', 'care']);
   const { formatDate } = useFormatters();
   const bite = useAppSelector((state) => selectBiteById(state, biteId));
   const { submitAnswer, hasFailed } = useCheckAnswer(biteId, date);
@@ -60,7 +60,7 @@ export function BiteDayCheckScreen({
       <Card isFlush>
         <ListRow
           icon="camera-plus-outline"
-          title={t('links.addObservation')}
+          title={t('care:timeline.add')}
           onPress={() => navigation.navigate('ObservationEditor', { biteId, date })}
         />
       </Card>

@@ -6,8 +6,8 @@ import { ListRow } from '../../../components/ListRow';
 import type { Bite } from '../../../data/bites/bite';
 import type { AppNavigation } from '../../../Navigation/routes';
 
-export function BiteLinks({ bite }: { bite: Bite }): ReactElement {
-  const { t } = useTranslation('bites');
+export function BiteLinks({ bite, isActive }: { bite: Bite; isActive: boolean }): ReactElement {
+  const { t } = useTranslation(['bites', 'care']);
   const { navigate } = useNavigation<AppNavigation>();
   const biteId = bite.id;
   const isPerson = bite.subject.kind !== 'pet';
@@ -17,32 +17,39 @@ export function BiteLinks({ bite }: { bite: Bite }): ReactElement {
       <ListGroup>
         <ListRow
           icon="camera-plus-outline"
-          title={t('links.addObservation')}
+          title={t('care:timeline.add')}
           onPress={() => navigate('ObservationEditor', { biteId })}
         />
         {hasTimeline && (
           <ListRow
             icon="image-multiple-outline"
-            title={t('links.timeline')}
+            title={t('care:timeline.title')}
             onPress={() => navigate('BiteTimeline', { biteId })}
           />
         )}
         <ListRow
           icon="file-document-outline"
-          title={isPerson ? t('links.doctorSummary') : t('links.vetSummary')}
+          title={isPerson ? t('care:summary.personTitle') : t('care:summary.petTitle')}
           onPress={() => navigate('BiteSummary', { biteId })}
         />
+        {isActive && (
+          <ListRow
+            icon="plus"
+            title={t('care:aftercare.addAnother')}
+            onPress={() => navigate('BiteEditor', { copyFromBiteId: biteId })}
+          />
+        )}
       </ListGroup>
       <ListGroup>
         <ListRow
           icon="medical-bag"
-          title={t('links.aftercare')}
+          title={t('care:aftercare.title')}
           onPress={() => navigate('BiteAftercare', { biteId })}
         />
         {isPerson && (
           <ListRow
             icon="bullseye"
-            title={t('links.rashGuide')}
+            title={t('care:rashGuide.title')}
             onPress={() => navigate('RashGuide')}
           />
         )}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PermethrinWarning } from '../../../components/bites/PermethrinWarning';
 import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
+import { ProphylaxisPrompt } from '../../../components/care/ProphylaxisPrompt';
+import { SpreadingPrompt } from '../../../components/care/SpreadingPrompt';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -75,6 +77,8 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
       {needsCare && (
         <SeekCareCard bite={bite} checks={checksWithSymptoms} onLayout={handleLayout} />
       )}
+      <ProphylaxisPrompt bite={bite} />
+      <SpreadingPrompt bite={bite} />
       {isActive ? (
         <>
           <SectionHeading
@@ -86,7 +90,7 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
       ) : (
         <EndedWatchCard bite={bite} />
       )}
-      <BiteLinks bite={bite} />
+      <BiteLinks bite={bite} isActive={isActive} />
       {kind === 'pet' && <PermethrinWarning />}
       <SectionHeading title={t('facts.title')} />
       <BiteFacts bite={bite} />

@@ -7,7 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import type { Bite } from '../../../data/bites/bite';
-import { listLateDiseases } from '../../../data/bites/diseaseHints';
+import { listLateDiseases } from '../../../data/bites/watchAdvice';
 import { WATCH_DAY_COUNT } from '../../../data/bites/watch';
 import { spacing } from '../../../data/theme/layout';
 import type { AppNavigation } from '../../../Navigation/routes';

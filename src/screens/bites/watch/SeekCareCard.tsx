@@ -11,7 +11,8 @@ import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Bite, SymptomCheck } from '../../../data/bites/bite';
 import { describeSymptoms } from '../../../data/bites/describeBite';
-import { isUrgentFeverNote, listMainDiseaseIds } from '../../../data/bites/diseaseHints';
+import { isUrgentFeverNote } from '../../../data/bites/watchAdvice';
+import { getDiseaseHints } from '../../../data/care/diseaseHints';
 import { selectToday } from '../../../data/device/deviceSlice';
 import { spacing } from '../../../data/theme/layout';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -45,7 +46,7 @@ export function SeekCareCard({ bite, checks, onLayout }: SeekCareCardProps): Rea
   const feverNotes = content
     .getAftercare(bite.country)
     .filter(({ id }) => isPerson && symptoms.includes('fever') && isUrgentFeverNote(id));
-  const diseases = listMainDiseaseIds(bite.country).map((id) => content.getDisease(id).name);
+  const diseases = getDiseaseHints(bite.country).mainIds.map((id) => content.getDisease(id).name);
   useAnnouncement(title);
 
   return (

@@ -46,7 +46,8 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
       ? t('watch.day', { day: currentDay, dayCount: WATCH_DAY_COUNT })
       : t(`watch.${status}`);
   const subtitle = t('watch.bitten', { date: useBiteDate(bite) });
-  const unansweredText = count > 0 ? t('watch.unansweredDays', { count }) : '';
+  const unansweredText =
+    count > 0 && status !== 'closed' ? t('watch.unansweredDays', { count }) : '';
 
   return (
     <Card isFlush>
