@@ -14,7 +14,10 @@ function readPackageLicense(directory: string): LicensedWork {
     .filter((fileName) => /^(licen[cs]e|notice)/i.test(fileName))
     .sort()
     .map((fileName) => readFileSync(join(directory, fileName), 'utf8'));
-  return { name, license, text: texts.join('\n\n') || `${name} is licensed under ${license}.` };
+  if (texts.length > 0) return { name, license, text: texts.join('\n\n') };
+  // Some packages name a license and omit its text.
+  const standardText = readFileSync(`tools/release/licenses/${license}.txt`, 'utf8');
+  return { name, license, text: `Copyright (c) the authors of ${name}\n\n${standardText}` };
 }
 
 /** Joins hard-wrapped lines, so that each paragraph reflows on a narrow screen. */

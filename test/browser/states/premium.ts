@@ -1,0 +1,71 @@
+import { FAKE_STORE_KEY } from '../../../dev/services/createFakeStore';
+
+const firstLaunch = { scenario: null };
+const expiredTrial = { scenario: 'expired-trial' };
+
+const acceptDisclaimer = ({ t, tap }) => tap(t('paywall:welcome.accept'));
+
+async function openPaywallWith(app, storeState) {
+  await app.page.evaluate(
+    ([key, value]) => localStorage.setItem(key, value),
+    [`bracken/${FAKE_STORE_KEY}`, JSON.stringify(storeState)],
+  );
+  await acceptDisclaimer(app);
+}
+
+function createPurchaseState(purchaseOutcome) {
+  return {
+    name: `paywall-${purchaseOutcome}`,
+    options: firstLaunch,
+    async reach(app) {
+      await openPaywallWith(app, { purchaseOutcome });
+      await app.tap(app.t('paywall:offers.trial.action'));
+    },
+  };
+}
+
+/** Opens Settings and presses the controls with the given string keys, in order. */
+function createSettingsState(name, labelKeys, options = {}) {
+  return {
+    name,
+    options,
+    async reach({ t, tap }) {
+      for (const key of ['settings:title', ...labelKeys]) await tap(t(key));
+    },
+  };
+}
+
+export const screenStates = [
+  { name: 'paywall-welcome', options: firstLaunch },
+  { name: 'paywall-trial', options: firstLaunch, reach: acceptDisclaimer },
+  { name: 'paywall-expired-trial', options: expiredTrial },
+  { name: 'paywall-overdue', options: { scenario: 'subscription-overdue' } },
+  {
+    name: 'paywall-unreachable',
+    options: firstLaunch,
+    reach: (app) => openPaywallWith(app, { isReachable: false }),
+  },
+  ...['cancelled', 'failed', 'pending'].map(createPurchaseState),
+  {
+    name: 'paywall-nothing-to-restore',
+    options: firstLaunch,
+    async reach(app) {
+      await acceptDisclaimer(app);
+      await app.tap(app.t('paywall:restore'));
+    },
+  },
+  { name: 'paywall-restored', options: expiredTrial, reach: ({ t, tap }) => tap(t('paywall:restore')) },
+  createSettingsState('settings', []),
+  createSettingsState('settings-not-entitled', [], expiredTrial),
+  createSettingsState('settings-language', ['settings:language.title']),
+  createSettingsState('settings-reminder', ['settings:reminder.title']),
+  createSettingsState('settings-privacy', ['legal:privacy.title']),
+  createSettingsState('settings-terms', ['legal:terms.title']),
+  createSettingsState('settings-credits', ['settings:credits.title']),
+  {
+    name: 'settings-license',
+    async reach({ t, tap }) {
+      for (const label of [t('settings:title'), t('settings:credits.title'), 'Fraunces']) await tap(label);
+    },
+  },
+];
