@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { prepareScenario as prepareExpiredTrial } from '../../dev/scenarios/expired-trial';
 import { prepareScenario as prepareOverdue } from '../../dev/scenarios/subscription-overdue';
 import { updateFakeStore } from '../../dev/services/createFakeStore';
 import { cacheEntitlement, prepareStoreAccount } from '../../dev/storeAccount';
@@ -213,4 +214,24 @@ test.each([
 
   expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
   expect(isPaywallVisible()).toBe(false);
+});
+
+test('a running watch takes its daily check after the trial has ended', async () => {
+  await renderApp(await createTestServices({ scenario: prepareExpiredTrial }));
+
+  await press(/^Me · Right arm/);
+  await press('Fever', 'checkbox');
+
+  expect(screen.getByText(/^Contact a doctor/)).toBeOnTheScreen();
+});
+
+test('editing a bite needs premium, and the paywall leads back', async () => {
+  await renderApp(await createTestServices({ scenario: prepareExpiredTrial }));
+  await press(/^Me · Right arm/);
+
+  await press(/^Edit/);
+  expect(isPaywallVisible()).toBe(true);
+  await press('Back');
+
+  expect(screen.getByRole('checkbox', { name: 'Fever' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { LicenseScreen } from '../../screens/settings/LicenseScreen';
 import { PrivacyScreen } from '../../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { TermsScreen } from '../../screens/settings/TermsScreen';
+import { YourDataScreen } from '../../screens/settings/YourDataScreen';
 import type { SettingsRoutes } from '../routeParams/settingsRoutes';
 import type { ScreenTable } from '../screenTable';
 
@@ -14,4 +15,5 @@ export const settingsScreens: ScreenTable<SettingsRoutes> = {
   Privacy: { component: PrivacyScreen, access: 'free' },
   Settings: { component: SettingsScreen, access: 'free' },
   Terms: { component: TermsScreen, access: 'free' },
+  YourData: { component: YourDataScreen, access: 'free' },
 };

@@ -1,7 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, appResumed } from '../device/deviceSlice';
+import { connectivityChanged, selectIsOnline } from '../sightings/sightingsSlice';
 import type { StartListening } from '../store';
-import { refreshEntitlement } from './entitlementThunks';
+import { selectProducts } from './entitlementSlice';
+import { loadProducts, refreshEntitlement } from './entitlementThunks';
 
 export function addEntitlementListeners(startListening: StartListening): void {
   startListening({
@@ -11,7 +13,12 @@ export function addEntitlementListeners(startListening: StartListening): void {
     },
   });
   startListening({
-    matcher: isAnyOf(appLaunched, appResumed),
-    effect: (_action, { dispatch }) => dispatch(refreshEntitlement()),
+    predicate: (action, _state, previousState) =>
+      isAnyOf(appLaunched, appResumed)(action) ||
+      (connectivityChanged.match(action) && action.payload && !selectIsOnline(previousState)),
+    effect: async (_action, { dispatch, getState }) => {
+      if (selectProducts(getState()) === 'unavailable') void dispatch(loadProducts());
+      await dispatch(refreshEntitlement());
+    },
   });
 }

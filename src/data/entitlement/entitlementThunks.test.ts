@@ -63,6 +63,29 @@ test('the grace period also ends on resume', async () => {
   expect(selectAccess(store.getState())).toBe('denied');
 });
 
+test('a store answer without a connection keeps the cached subscription', async () => {
+  const { services, store } = await launchWithAccount('monthly');
+  services.connectivity.setOnline(false);
+
+  await services.fakeStore.changeOwnedKind('none');
+  await flushPromises();
+
+  expect(selectAccess(store.getState())).toBe('granted');
+});
+
+test('reconnecting confirms an overdue subscription', async () => {
+  const { services, store } = await launchWithAccount('monthly');
+  services.connectivity.setOnline(false);
+  services.clock.advanceTime({ days: 8 });
+  await store.dispatch(refreshEntitlement());
+  expect(selectAccess(store.getState())).toBe('denied');
+
+  services.connectivity.setOnline(true);
+  await flushPromises();
+
+  expect(selectAccess(store.getState())).toBe('granted');
+});
+
 test('a refund while the app is open ends premium', async () => {
   const { services, store } = await launchWithAccount('lifetime');
 

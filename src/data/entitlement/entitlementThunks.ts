@@ -1,3 +1,4 @@
+import { selectIsOnline } from '../sightings/sightingsSlice';
 import type { AppThunk } from '../store';
 import { createEntitlement, isEntitled, observeClock, type Entitlement } from './entitlement';
 import { entitlementRecord } from './entitlementRecord';
@@ -34,7 +35,7 @@ function applyAccount(account: StoreAccount): AppThunk<Promise<void>> {
   };
 }
 
-/** Asks the store. On a store error the cached value stays, subject to the grace period. */
+/** Asks the store. Offline or on a store error the cached value stays, subject to the grace period. */
 export function refreshEntitlement(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     dispatch(checkStarted());
@@ -42,7 +43,8 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
     const account = await services.entitlements.getCurrentEntitlement().catch(() => null);
     const state = getState().entitlement;
     if (state.revision !== revision) return;
-    await dispatch(account ? applyAccount(account) : applyEntitlement(state.cached));
+    const isConfirmed = account !== null && selectIsOnline(getState());
+    await dispatch(isConfirmed ? applyAccount(account) : applyEntitlement(state.cached));
   };
 }
 

@@ -11,6 +11,7 @@ import { FirstAidLinks } from './FirstAidLinks';
 import { HeroLayout } from './HeroLayout';
 import { PaywallToolbar } from './PaywallToolbar';
 import { PurchaseSection } from './PurchaseSection';
+import { RunningWatches } from './RunningWatches';
 import { TransactionNotice } from '../../components/premium/TransactionNotice';
 
 const HERO_HEIGHT = 200;
@@ -21,6 +22,7 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
   return (
     <HeroLayout heroHeight={HERO_HEIGHT} toolbar={<PaywallToolbar />}>
       <LightStatusBar />
+      <RunningWatches />
       <BenefitList />
       <PurchaseSection transaction={transaction} />
       <TransactionNotice status={transaction.status} />
@@ -32,18 +34,8 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
           isLoading={transaction.status === 'restoring'}
           onPress={transaction.startRestore}
         />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('termsLink')}
-          onPress={() => navigation.navigate('Terms')}
-        />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('privacyLink')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
+        <Button isCompact variant="plain" label={t('termsLink')} onPress={() => navigation.navigate('Terms')} />
+        <Button isCompact variant="plain" label={t('privacyLink')} onPress={() => navigation.navigate('Privacy')} />
       </View>
       <FirstAidLinks />
     </HeroLayout>
