@@ -20,9 +20,10 @@ function readPackageLicense(directory: string): LicensedWork {
   return { name, license, text: `Copyright (c) the authors of ${name}\n\n${standardText}` };
 }
 
-/** Joins hard-wrapped lines, so that each paragraph reflows on a narrow screen. */
+/** Removes rules and joins hard-wrapped lines, so that each paragraph reflows on a narrow screen. */
 function unwrapParagraphs(text: string): string {
   return text
+    .replace(/^[-=]{5,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

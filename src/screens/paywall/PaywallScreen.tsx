@@ -12,7 +12,6 @@ import { HeroLayout } from './HeroLayout';
 import { PaywallToolbar } from './PaywallToolbar';
 import { PurchaseSection } from './PurchaseSection';
 import { RunningWatches } from './RunningWatches';
-import { TransactionNotice } from '../../components/premium/TransactionNotice';
 
 const HERO_HEIGHT = 200;
 
@@ -25,7 +24,6 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
       <RunningWatches />
       <BenefitList />
       <PurchaseSection transaction={transaction} />
-      <TransactionNotice status={transaction.status} />
       <View style={styles.links}>
         <Button
           isCompact

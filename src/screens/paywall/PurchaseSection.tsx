@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { TransactionNotice } from '../../components/premium/TransactionNotice';
 import { Text } from '../../components/Text';
 import type { ProductKind } from '../../data/entitlement/entitlements';
 import { selectIsCheckOverdue, selectProducts } from '../../data/entitlement/entitlementSlice';
@@ -42,8 +43,11 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
   const [selectedKind, setSelectedKind] = useState<ProductKind>('monthly');
   useEffect(() => void dispatch(loadProducts()), [dispatch]);
 
+  const notice = <TransactionNotice status={transaction.status} />;
+
   if (products === 'loading') {
     return (
+<>
       <View accessible role="progressbar" aria-label={t('plans.loading')} style={styles.plans}>
         <PlanOptionSkeleton />
         <PlanOptionSkeleton />
@@ -51,13 +55,13 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
           {t('plans.loading')}
         </Text>
       </View>
-    );
+{notice}</>    );
   }
 
   const availableProducts = products === 'unavailable' ? [] : products;
   const selected =
     availableProducts.find(({ kind }) => kind === selectedKind) ?? availableProducts[0];
-  if (!selected) return <StoreUnavailableNotice />;
+  if (!selected) { return <><StoreUnavailableNotice />{notice}</>; }
 
   const offer = selected.hasFreeWeek ? 'trial' : selected.kind;
   const isPurchasing = transaction.status === 'purchasing';
@@ -74,6 +78,8 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
           />
         ))}
       </View>
+      {/* Above the button, where it is on screen after the press. */}
+      {notice}
       <Button
         label={t(`offers.${offer}.action`)}
         isLoading={isPurchasing}

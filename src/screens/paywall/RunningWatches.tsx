@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BiteRow } from '../../components/bites/BiteRow';
 import { ListGroup } from '../../components/ListGroup';
+import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { selectActiveBites } from '../../data/bites/biteSelectors';
 import { spacing } from '../../data/theme/layout';
@@ -12,7 +13,7 @@ import type { AppNavigation } from '../../Navigation/routes';
 
 /** A 7-day trial ends inside a 30-day watch, so running watches come before the offer. */
 export function RunningWatches(): ReactElement | null {
-  const { t } = useTranslation('paywall');
+  const { t } = useTranslation(['paywall', 'settings']);
   const navigation = useNavigation<AppNavigation>();
   const bites = useAppSelector(selectActiveBites);
   if (bites.length === 0) return null;
@@ -31,11 +32,12 @@ export function RunningWatches(): ReactElement | null {
           <BiteRow key={bite.id} bite={bite} onPress={() => navigation.navigate('BiteDetail', { biteId: bite.id })} />
         ))}
       </ListGroup>
+      <SectionHeading title={t('settings:premium.title')} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, marginBottom: spacing.md },
+  section: { gap: spacing.md },
   texts: { gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

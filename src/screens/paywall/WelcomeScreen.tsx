@@ -11,7 +11,7 @@ import { DisclaimerNotice } from '../../components/premium/DisclaimerNotice';
 import { IconParagraph } from '../../components/premium/IconParagraph';
 import { HeroLayout } from './HeroLayout';
 
-const HERO_HEIGHT_RATIO = 0.3;
+const HERO_HEIGHT_RATIO = 0.33;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('paywall');
