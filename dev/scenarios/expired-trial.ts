@@ -7,5 +7,7 @@ export async function prepareScenario(services: DataServices): Promise<void> {
   await prepareStoreAccount(services, { isTrialEligible: false, restorableKind: 'lifetime' });
   await cacheEntitlement(services, 'trial', 8);
   const occurredAt = services.clock.getNow().minus({ days: 8 });
-  await storeSampleBites(services, [createSampleBite(occurredAt, { checks: createSampleChecks(occurredAt, 8) })]);
+  await storeSampleBites(services, [
+    createSampleBite(occurredAt, { checks: createSampleChecks(occurredAt, 8) }),
+  ]);
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { prepareScenario as prepareExpiredTrial } from '../../dev/scenarios/expired-trial';
 import { prepareScenario as prepareFamily } from '../../dev/scenarios/family';
 import { FAKE_STORE_KEY, updateFakeStore } from '../../dev/services/createFakeStore';
@@ -8,7 +8,7 @@ import { ENTITLEMENT_KEY } from '../../src/data/entitlement/entitlementRecord';
 import { PRODUCT_IDS } from '../../src/data/native/createStoreEntitlements';
 import { SETTINGS_KEY } from '../../src/data/settings/settingsRecord';
 import { createTestServices } from '../createTestServices';
-import { press, renderApp } from '../renderApp';
+import { advanceTimers, press, renderApp } from '../renderApp';
 
 async function openSettings(scenario) {
   const services = await createTestServices({ scenario });
@@ -21,6 +21,13 @@ async function openYourData(scenario) {
   const services = await openSettings(scenario);
   await press(/^Your data/);
   return services;
+}
+
+/** The confirmation sheet's button repeats the label of the button that opens it. */
+async function pressAndConfirm(name) {
+  await press(name);
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTimers();
 }
 
 const prepareSubscriber = (services) => prepareStoreAccount(services, { ownedKind: 'monthly' });
@@ -115,8 +122,7 @@ describe('Your data', () => {
   test('deleting all bites cancels their reminders', async () => {
     const { reminders } = await openYourData(prepareFamily);
 
-    await press('Delete all bites');
-    await press('Delete all bites');
+    await pressAndConfirm('Delete all bites');
 
     expect(screen.getByText('No bites stored')).toBeOnTheScreen();
     expect(reminders.getPending()).toEqual([]);
@@ -127,8 +133,7 @@ describe('Your data', () => {
     storage.values.set('reportQueue', '{}').set('mapCache', '{}');
     photoStorage.files.set('photo.jpg', '');
 
-    await press('Delete everything');
-    await press('Delete everything');
+    await pressAndConfirm('Delete everything');
 
     expect([...storage.values.keys()].sort()).toEqual([FAKE_STORE_KEY, ENTITLEMENT_KEY]);
     expect(photoStorage.files.size).toBe(0);
@@ -139,8 +144,7 @@ describe('Your data', () => {
     const { storage } = await openYourData(prepareFamily);
     storage.removeItem.mockRejectedValue(new Error('read-only'));
 
-    await press('Delete everything');
-    await press('Delete everything');
+    await pressAndConfirm('Delete everything');
 
     expect(screen.getByText(/^Not everything could be deleted/)).toBeOnTheScreen();
   });

@@ -22,14 +22,19 @@ test('a first launch leads from the disclaimer through the trial to the Guide', 
   await page.getByText(t('settings:premium.status.trial')).waitFor();
 
   assert.deepEqual(errors, []);
-  assert.deepEqual(requestUrls.filter((url) => !url.startsWith(session.url)), []);
+  assert.deepEqual(
+    requestUrls.filter((url) => !url.startsWith(session.url)),
+    [],
+  );
 });
 
 test('the removal guide is on screen without scrolling on the smallest phone', async () => {
   const viewport = { width: 320, height: 568 };
   const { page, t } = await session.openApp({ scenario: 'expired-trial', viewport, fontScale: 2 });
 
-  const box = await page.getByRole('button', { name: t('paywall:firstAid.shortcut') }).boundingBox();
+  const box = await page
+    .getByRole('button', { name: t('paywall:firstAid.shortcut') })
+    .boundingBox();
 
   assert.ok(box.y + box.height < viewport.height / 2, `the shortcut is at y=${box.y}`);
 });

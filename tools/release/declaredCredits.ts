@@ -29,6 +29,11 @@ export const dataCredits: LicensedWork[] = [
     license: 'Public domain',
     text: 'The map uses Natural Earth data, which is in the public domain.\n\nhttps://www.naturalearthdata.com',
   },
+  {
+    name: 'EfficientNet-Lite',
+    license: apacheLicense.license,
+    text: `The tick identifier is fine-tuned from EfficientNet-Lite0 by the TensorFlow Authors.\n\n${apacheLicense.text}`,
+  },
   { name: 'Fraunces', license: 'OFL-1.1', text: readText('assets/fonts/Fraunces-OFL.txt') },
   { name: 'Inter', license: 'OFL-1.1', text: readText('assets/fonts/Inter-OFL.txt') },
   { name: 'Material Design Icons', ...apacheLicense },

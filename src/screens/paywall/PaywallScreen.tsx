@@ -32,8 +32,18 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
           isLoading={transaction.status === 'restoring'}
           onPress={transaction.startRestore}
         />
-        <Button isCompact variant="plain" label={t('termsLink')} onPress={() => navigation.navigate('Terms')} />
-        <Button isCompact variant="plain" label={t('privacyLink')} onPress={() => navigation.navigate('Privacy')} />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('termsLink')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('privacyLink')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </View>
       <FirstAidLinks />
     </HeroLayout>

@@ -47,21 +47,30 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
 
   if (products === 'loading') {
     return (
-<>
-      <View accessible role="progressbar" aria-label={t('plans.loading')} style={styles.plans}>
-        <PlanOptionSkeleton />
-        <PlanOptionSkeleton />
-        <Text variant="callout" color="textSecondary" align="center" style={styles.loadingLabel}>
-          {t('plans.loading')}
-        </Text>
-      </View>
-{notice}</>    );
+      <>
+        <View accessible role="progressbar" aria-label={t('plans.loading')} style={styles.plans}>
+          <PlanOptionSkeleton />
+          <PlanOptionSkeleton />
+          <Text variant="callout" color="textSecondary" align="center" style={styles.loadingLabel}>
+            {t('plans.loading')}
+          </Text>
+        </View>
+        {notice}
+      </>
+    );
   }
 
   const availableProducts = products === 'unavailable' ? [] : products;
   const selected =
     availableProducts.find(({ kind }) => kind === selectedKind) ?? availableProducts[0];
-  if (!selected) { return <><StoreUnavailableNotice />{notice}</>; }
+  if (!selected) {
+    return (
+      <>
+        <StoreUnavailableNotice />
+        {notice}
+      </>
+    );
+  }
 
   const offer = selected.hasFreeWeek ? 'trial' : selected.kind;
   const isPurchasing = transaction.status === 'purchasing';

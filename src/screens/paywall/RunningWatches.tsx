@@ -29,7 +29,11 @@ export function RunningWatches(): ReactElement | null {
       </View>
       <ListGroup>
         {bites.map((bite) => (
-          <BiteRow key={bite.id} bite={bite} onPress={() => navigation.navigate('BiteDetail', { biteId: bite.id })} />
+          <BiteRow
+            key={bite.id}
+            bite={bite}
+            onPress={() => navigation.navigate('BiteDetail', { biteId: bite.id })}
+          />
         ))}
       </ListGroup>
       <SectionHeading title={t('settings:premium.title')} />

@@ -10,8 +10,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch } from '../../hooks/useStore';
 
 export type Deletion =
-  | { scope: 'bite'; biteId: string; description: string }
-  | { scope: 'allBites' | 'everything' };
+  { scope: 'bite'; biteId: string; description: string } | { scope: 'allBites' | 'everything' };
 
 function createDeletionThunk(deletion: Deletion): AppThunk<Promise<void>> {
   if (deletion.scope === 'bite') return deleteBite(deletion.biteId);
@@ -19,7 +18,13 @@ function createDeletionThunk(deletion: Deletion): AppThunk<Promise<void>> {
 }
 
 /** Opens on mount, and calls `onHidden` when it has left the screen. */
-export function DeletionSheet({ deletion, onHidden }: { deletion: Deletion; onHidden(): void }): ReactElement {
+export function DeletionSheet({
+  deletion,
+  onHidden,
+}: {
+  deletion: Deletion;
+  onHidden(): void;
+}): ReactElement {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
   const [isVisible, setIsVisible] = useState(true);

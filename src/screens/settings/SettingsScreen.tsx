@@ -33,33 +33,67 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
 
       <SectionHeading title={t('sections.preferences')} />
       <ListGroup>
-        <ListRow icon="translate" title={t('language.title')} subtitle={LANGUAGE_NAMES[language]} onPress={() => navigation.navigate('LanguagePicker')} />
+        <ListRow
+          icon="translate"
+          title={t('language.title')}
+          subtitle={LANGUAGE_NAMES[language]}
+          onPress={() => navigation.navigate('LanguagePicker')}
+        />
         <ListRow
           icon="map-marker-outline"
           title={t('region.title')}
-          subtitle={regionMode === 'auto' ? t('region.automatic', { region: region.name }) : region.name}
+          subtitle={
+            regionMode === 'auto' ? t('region.automatic', { region: region.name }) : region.name
+          }
           onPress={() => navigation.navigate('RegionPicker')}
         />
-        <ListRow icon="bell-outline" title={t('reminder.title')} subtitle={formatHour(reminderHour)} onPress={() => setIsReminderSheetVisible(true)} />
+        <ListRow
+          icon="bell-outline"
+          title={t('reminder.title')}
+          subtitle={formatHour(reminderHour)}
+          onPress={() => setIsReminderSheetVisible(true)}
+        />
       </ListGroup>
 
       <SectionHeading title={t('sections.privacy')} />
       <ListGroup>
-        <ListRow icon="folder-account-outline" title={t('data.title')} subtitle={t('data.subtitle')} onPress={() => navigation.navigate('YourData')} />
-        <ListRow icon="lock-outline" title={t('legal:privacy.title')} subtitle={t('privacySubtitle')} onPress={() => navigation.navigate('Privacy')} />
+        <ListRow
+          icon="folder-account-outline"
+          title={t('data.title')}
+          subtitle={t('data.subtitle')}
+          onPress={() => navigation.navigate('YourData')}
+        />
+        <ListRow
+          icon="lock-outline"
+          title={t('legal:privacy.title')}
+          subtitle={t('privacySubtitle')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
       </ListGroup>
 
       <SectionHeading title={t('sections.about')} />
       <DisclaimerNotice />
       <ListGroup>
-        <ListRow icon="file-document-outline" title={t('legal:terms.title')} onPress={() => navigation.navigate('Terms')} />
-        <ListRow icon="heart-outline" title={t('credits.title')} subtitle={t('credits.subtitle')} onPress={() => navigation.navigate('Credits')} />
+        <ListRow
+          icon="file-document-outline"
+          title={t('legal:terms.title')}
+          onPress={() => navigation.navigate('Terms')}
+        />
+        <ListRow
+          icon="heart-outline"
+          title={t('credits.title')}
+          subtitle={t('credits.subtitle')}
+          onPress={() => navigation.navigate('Credits')}
+        />
       </ListGroup>
       <Text variant="caption" color="textSecondary" align="center">
         {t('version', { version })}
       </Text>
 
-      <ReminderTimeSheet isVisible={isReminderSheetVisible} onClose={() => setIsReminderSheetVisible(false)} />
+      <ReminderTimeSheet
+        isVisible={isReminderSheetVisible}
+        onClose={() => setIsReminderSheetVisible(false)}
+      />
     </Screen>
   );
 }

@@ -37,7 +37,14 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
   const hasBites = bites.length > 0;
 
   function renderDeleteButton(scope: 'allBites' | 'everything'): ReactElement {
-    return <Button isCompact variant="dangerPlain" label={t(`data.deletions.${scope}.action`)} onPress={() => setDeletion({ scope })} />;
+    return (
+      <Button
+        isCompact
+        variant="dangerPlain"
+        label={t(`data.deletions.${scope}.action`)}
+        onPress={() => setDeletion({ scope })}
+      />
+    );
   }
 
   return (

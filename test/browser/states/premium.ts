@@ -54,21 +54,29 @@ export const screenStates = [
       await app.tap(app.t('paywall:restore'));
     },
   },
-  { name: 'paywall-restored', options: expiredTrial, reach: ({ t, tap }) => tap(t('paywall:restore')) },
+  {
+    name: 'paywall-restored',
+    options: expiredTrial,
+    reach: ({ t, tap }) => tap(t('paywall:restore')),
+  },
   createSettingsState('settings', []),
   createSettingsState('settings-not-entitled', [], expiredTrial),
   createSettingsState('settings-language', ['settings:language.title']),
   createSettingsState('settings-reminder', ['settings:reminder.title']),
   createSettingsState('settings-data', ['settings:data.title'], { scenario: 'family' }),
   createSettingsState('settings-data-empty', ['settings:data.title']),
-  createSettingsState('settings-delete-everything', ['settings:data.title', 'settings:data.deletions.everything.action']),
+  createSettingsState('settings-delete-everything', [
+    'settings:data.title',
+    'settings:data.deletions.everything.action',
+  ]),
   createSettingsState('settings-privacy', ['legal:privacy.title']),
   createSettingsState('settings-terms', ['legal:terms.title']),
   createSettingsState('settings-credits', ['settings:credits.title']),
   {
     name: 'settings-license',
     async reach({ t, tap }) {
-      for (const label of [t('settings:title'), t('settings:credits.title'), 'Fraunces']) await tap(label);
+      for (const label of [t('settings:title'), t('settings:credits.title'), 'Fraunces'])
+        await tap(label);
     },
   },
 ];
