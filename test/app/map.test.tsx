@@ -12,7 +12,7 @@ import {
 import { advanceTimers, openTab, press, relaunchApp, renderApp, resumeApp } from '../renderApp';
 
 const FREIBURG = { latitude: 47.995, longitude: 7.853 };
-const freiburgLabel = {
+const freiburgTown = {
   geometry: { type: 'Point', coordinates: [FREIBURG.longitude, FREIBURG.latitude] },
   properties: { name: 'Freiburg' },
 };
@@ -68,10 +68,18 @@ test('the species filter counts one genus', async () => {
 
 test('the list names each visible cell by its nearest town', async () => {
   await openMap(await createServicesWithReports());
-  await fireMapEvent('idle', [freiburgLabel]);
+  await fireMapEvent('idle', [freiburgTown]);
   await press('Show reports as a list');
   const name = 'Near Freiburg, 3 reports · Ixodes · Dermacentor';
   expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+});
+
+test('a cell far from every town is named by its distance', async () => {
+  await openMap(await createServicesWithReports());
+  const geometry = { type: 'Point', coordinates: [9.177, 48.782] };
+  await fireMapEvent('idle', [{ geometry, properties: { name: 'Stuttgart' } }]);
+  await fireMapEvent('mapPress', FREIBURG);
+  expect(screen.getByText('130 km from Stuttgart')).toBeOnTheScreen();
 });
 
 test('a pan within the same blocks sends no request', async () => {

@@ -6,11 +6,15 @@ import type { Coordinates } from '../../data/sightings/contract/grid';
 import { MAX_ZOOM, MIN_ZOOM, parseTowns } from '../../data/sightings/map/basemapStyle';
 import {
   createCamera,
-  findNearbyTown,
+  findNearest,
+  getDistanceMetres,
   type MapCamera,
   type MapViewport,
   type Town,
 } from '../../data/sightings/map/geometry';
+import { useDistanceFormatter } from './useDistanceFormatter';
+
+const NEAR_TOWN_METRES = 15_000;
 
 export interface MapController {
   camera: MapCamera;
@@ -21,7 +25,7 @@ export interface MapController {
   setTownFeatures(townFeatures: Feature[]): void;
   /** Changes the zoom level by `zoomDelta`, and centres on `centre` if it is given. */
   zoomBy(zoomDelta: number, centre?: Coordinates): void;
-  /** Returns "Near Freiburg", or undefined when no town on screen is close to `position`. */
+  /** Returns "Near Freiburg" or "60 km from Freiburg", or undefined with no town on screen. */
   describePosition(position: Coordinates): string | undefined;
 }
 
@@ -29,6 +33,7 @@ export interface MapController {
 export function useMapController(initialCamera: MapCamera): MapController {
   const { t } = useTranslation('map');
   const { language } = useTheme();
+  const formatDistance = useDistanceFormatter();
   const [camera, setCamera] = useState(initialCamera);
   const [viewport, setViewport] = useState<MapViewport>();
   const [towns, setTowns] = useState<Town[]>([]);
@@ -49,8 +54,12 @@ export function useMapController(initialCamera: MapCamera): MapController {
       setCamera(createCamera(centre, zoom));
     },
     describePosition(position) {
-      const town = viewport && findNearbyTown(towns, position, viewport);
-      return town && t('nearTown', { town: town.name });
+      const town = findNearest(towns, position);
+      if (!town) return undefined;
+      const distance = getDistanceMetres(position, town.position);
+      return distance <= NEAR_TOWN_METRES
+        ? t('nearTown', { town: town.name })
+        : t('distanceFromTown', { town: town.name, distance: formatDistance(distance) });
     },
   };
 }

@@ -3,8 +3,6 @@ import { wrapLongitude, type BoundingBox, type Coordinates } from '../contract/g
 const METRES_PER_DEGREE = 111_320;
 /** MapLibre draws the world 512 points wide at zoom 0. */
 const WORLD_WIDTH_POINTS = 512;
-const NEARBY_METRES = 30_000;
-const NEARBY_POINTS = 40;
 
 export interface MapViewport {
   /** Its longitudes lie beyond ±180° after the map has been panned around the world. */
@@ -54,7 +52,7 @@ export function getDistanceMetres(from: Coordinates, to: Coordinates): number {
 export function findNearest<Item extends { position: Coordinates }>(
   items: Item[],
   position: Coordinates,
-  maxDistanceMetres: number,
+  maxDistanceMetres = Infinity,
 ): Item | undefined {
   let nearestItem: Item | undefined;
   let nearestDistance = maxDistanceMetres;
@@ -66,16 +64,6 @@ export function findNearest<Item extends { position: Coordinates }>(
     }
   }
   return nearestItem;
-}
-
-/** "Nearby" is a short drive, or a fingertip's width on a view so wide that this is further. */
-export function findNearbyTown(
-  towns: Town[],
-  position: Coordinates,
-  viewport: MapViewport,
-): Town | undefined {
-  const maxDistance = Math.max(NEARBY_METRES, NEARBY_POINTS * getMetresPerPoint(viewport));
-  return findNearest(towns, position, maxDistance);
 }
 
 export function containsPosition(bounds: BoundingBox, position: Coordinates): boolean {
