@@ -1,0 +1,1 @@
+"""Trains and exports the tick genus classifier. See docs/classifier.md."""

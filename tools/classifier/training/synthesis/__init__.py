@@ -1,0 +1,1 @@
+"""Procedural ticks, look-alikes and surfaces, drawn on the CPU."""
