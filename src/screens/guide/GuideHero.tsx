@@ -84,7 +84,9 @@ export function GuideHero({
       </View>
       <View style={{ width: contentWidth }}>
         <View style={[styles.texts, { width: textWidth }]}>
-          <Text color="onHero">{t('home.activityIn', { month: formatMonth(monthIndex) })}</Text>
+          <Text variant="callout" color="onHero">
+            {t('home.activityIn', { month: formatMonth(monthIndex) })}
+          </Text>
           <Text
             role="heading"
             variant="display"
