@@ -4,11 +4,12 @@ import type { Bite } from '../../data/bites/bite';
 import { answerCheck } from '../../data/bites/checkThunks';
 import { saveObservation } from '../../data/bites/observationThunks';
 import { getGrowthPrompt, type Measurement } from '../../data/care/growth';
+import { selectToday } from '../../data/device/deviceSlice';
 import { useWidthFormatter } from '../../hooks/care/useWidthFormatter';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCurrentCountry } from '../../hooks/useCurrentCountry';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { CallButton } from '../guide/CallButton';
@@ -26,8 +27,9 @@ export function SpreadingPrompt({
   bite,
   showsConfirmation = false,
 }: SpreadingPromptProps): ReactElement | null {
-  const { t } = useTranslation(['care', 'common']);
+  const { t } = useTranslation(['care', 'bites', 'common']);
   const dispatch = useAppDispatch();
+  const today = useAppSelector(selectToday);
   const { formatDate } = useFormatters();
   const formatWidth = useWidthFormatter();
   const currentCountry = useCurrentCountry();
@@ -46,6 +48,7 @@ export function SpreadingPrompt({
   if (!prompt || (prompt.kind === 'confirmed' && !showsConfirmation)) return null;
   const { kind, earlier, later } = prompt;
   const isPet = bite.subject.kind === 'pet';
+  const clinician = isPet ? 'vet' : 'doctor';
   const message = t('spreading.growth', {
     earlierWidth: formatWidth(earlier.widthMillimetres),
     earlierDate: formatDate(earlier.date),
@@ -75,7 +78,11 @@ export function SpreadingPrompt({
     <Notice
       isAlert
       tone="danger"
-      title={isPet ? t('spreading.vetTitle') : t('spreading.doctorTitle')}
+      title={
+        later.date >= today
+          ? t(`bites:seekCare.${clinician}.today`)
+          : t(`bites:seekCare.${clinician}.badge`)
+      }
       message={message}
     >
       {!isPet && <CallButton country={currentCountry} line="nonEmergency" />}

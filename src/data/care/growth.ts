@@ -17,7 +17,7 @@ export type GrowthPrompt = Growth & { kind: 'question' | 'advice' | 'confirmed' 
 /** A smaller difference comes from switching between centimetres and inches. */
 const MIN_CHANGE_MILLIMETRES = 1;
 
-function isMeasurement(observation: Observation): observation is Measurement {
+export function isMeasurement(observation: Observation): observation is Measurement {
   return observation.widthMillimetres !== null;
 }
 

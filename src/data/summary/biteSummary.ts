@@ -2,6 +2,7 @@ import type { i18n } from 'i18next';
 import type { Bite } from '../bites/bite';
 import { describeLocation, describeSubject, describeSymptoms } from '../bites/describeBite';
 import { getDayNumber, type DayStatus } from '../bites/watch';
+import { isMeasurement } from '../care/growth';
 import { listTimelineEntries } from '../care/timeline';
 import { formatWidth, type WidthUnit } from '../care/width';
 import type { CalendarDate } from '../dates/calendarDate';
@@ -47,6 +48,9 @@ export interface BiteSummary {
   disclaimer: string;
 }
 
+const TREND_MEASUREMENT_COUNT = 3;
+const TREND_SEPARATOR = ' → ';
+
 function listFacts(bite: Bite, { i18n, locale, uses24HourClock }: SummaryOptions): SummaryFact[] {
   const t = i18n.getFixedT(locale, 'care');
   const tBites = i18n.getFixedT(locale, 'bites');
@@ -75,6 +79,24 @@ function listFacts(bite: Bite, { i18n, locale, uses24HourClock }: SummaryOptions
     { label: t('summary.attached'), ...(attachment ?? unknown) },
     { label: t('summary.genus'), ...(genus ?? unknown) },
   ];
+}
+
+/** Returns the latest widths as one fact, so that growth is seen before the photos. */
+function describeWidthTrend(
+  bite: Bite,
+  { i18n, locale, uses24HourClock }: SummaryOptions,
+): SummaryFact | null {
+  const t = i18n.getFixedT(locale, 'care');
+  const { formatDate } = createFormatters(locale, uses24HourClock);
+  const measurements = bite.observations.filter(isMeasurement).slice(-TREND_MEASUREMENT_COUNT);
+  if (measurements.length === 0) return null;
+  return {
+    label: t('entry.width'),
+    value: measurements
+      .map(({ widthMillimetres }) => formatWidth(t, widthMillimetres, 'centimetres', locale))
+      .join(TREND_SEPARATOR),
+    remark: measurements.map(({ date }) => formatDate(date, 'short')).join(TREND_SEPARATOR),
+  };
 }
 
 function describePeriod(
@@ -129,6 +151,7 @@ export function createBiteSummary(bite: Bite, options: SummaryOptions): BiteSumm
   const t = i18n.getFixedT(locale, 'care');
   const tBites = i18n.getFixedT(locale, 'bites');
   const { formatDate } = createFormatters(locale, uses24HourClock);
+  const widthTrend = describeWidthTrend(bite, options);
   return {
     title: bite.subject.kind === 'pet' ? t('summary.petHeading') : t('summary.personHeading'),
     subject: { label: t('summary.who'), value: describeSubject(tBites, bite.subject) },
@@ -136,7 +159,7 @@ export function createBiteSummary(bite: Bite, options: SummaryOptions): BiteSumm
       symptoms: describeSymptoms(tBites, symptoms),
       since: t('summary.firstNoted', { date: formatDate(date), day: getDayNumber(bite, date) }),
     })),
-    facts: listFacts(bite, options),
+    facts: [...listFacts(bite, options), ...(widthTrend ? [widthTrend] : [])],
     symptomsHeading: t('summary.symptoms'),
     periods: listSymptomPeriods(bite, today).map((period) => describePeriod(bite, period, options)),
     entriesHeading: t('summary.entries'),

@@ -1,10 +1,11 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DiscardChangesSheet } from '../../components/bites/DiscardChangesSheet';
 import { PhotoField } from '../../components/bites/PhotoField';
 import { Button } from '../../components/Button';
 import { BiteLoader } from '../../components/care/BiteLoader';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { Footnote } from '../../components/guide/Footnote';
 import { Notice } from '../../components/Notice';
 import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Screen } from '../../components/Screen';
@@ -14,6 +15,7 @@ import { MAX_NOTES_LENGTH, type Bite } from '../../data/bites/bite';
 import { deleteObservation } from '../../data/bites/observationThunks';
 import { getLatestObservationDate } from '../../data/care/observationDraft';
 import { selectToday } from '../../data/device/deviceSlice';
+import { useLeaveGuard } from '../../hooks/bites/useLeaveGuard';
 import { useObservationForm } from '../../hooks/care/useObservationForm';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -32,25 +34,25 @@ function ObservationEditor({
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const { observationId, date = getLatestObservationDate(bite, today) } = route.params;
-  const [isFinished, setIsFinished] = useState(false);
+  const observation = bite.observations.find(({ id }) => id === observationId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const form = useObservationForm({
     biteId: bite.id,
-    observation: bite.observations.find(({ id }) => id === observationId),
+    observation,
     defaultDate: date,
-    onSaved: () => setIsFinished(true),
+    onSaved: openTimeline,
   });
+  const guard = useLeaveGuard(form.hasChanges);
   const deletion = useAsyncAction(async (id: string) => {
     await dispatch(deleteObservation(bite.id, id));
-    setIsFinished(true);
+    setIsConfirmingDelete(false);
   });
 
-  usePreventRemove(form.hasChanges && !isFinished, ({ data }) => setBlockedAction(data.action));
-  // The timeline shows the saved entry, and the prompt if its width has grown.
-  useEffect(() => {
-    if (isFinished) navigation.popTo('BiteTimeline', { biteId: bite.id });
-  }, [bite.id, isFinished, navigation]);
+  /** The timeline shows the result, and the prompt if a width has grown. */
+  function openTimeline(): void {
+    guard.allowLeaving();
+    navigation.popTo('BiteTimeline', { biteId: bite.id });
+  }
 
   const footer = (
     <>
@@ -74,6 +76,7 @@ function ObservationEditor({
         onChange={(nextDate) => form.changeDraft({ date: nextDate })}
       />
       <PhotoField photo={form.draft.photo} onChange={(photo) => form.changeDraft({ photo })} />
+      {!form.draft.photo && <Footnote text={t('entry.photoHint')} />}
       <WidthField
         text={form.widthText}
         unit={form.unit}
@@ -104,20 +107,13 @@ function ObservationEditor({
             isPending={deletion.isPending}
             onConfirm={() => deletion.run(observationId)}
             onClose={() => setIsConfirmingDelete(false)}
+            onHidden={observation ? undefined : openTimeline}
           >
             {deletion.hasFailed && <SaveFailedNotice />}
           </ConfirmSheet>
         </>
       )}
-      <ConfirmSheet
-        isDestructive
-        isVisible={blockedAction !== undefined}
-        title={t('entry.discardTitle')}
-        message={t('entry.discardMessage')}
-        confirmLabel={t('entry.discard')}
-        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
-        onClose={() => setBlockedAction(undefined)}
-      />
+      <DiscardChangesSheet guard={guard} />
     </Screen>
   );
 }

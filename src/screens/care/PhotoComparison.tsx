@@ -35,6 +35,7 @@ function ComparisonPane({ photos, defaultPhoto }: ComparisonPaneProps): ReactEle
   return (
     <View style={styles.pane}>
       <Touchable
+        testID="comparison-pane"
         label={t('timeline.changePhoto', { entry: getHeading(shown) })}
         onPress={() => setIsChoosing(true)}
       >

@@ -26,7 +26,7 @@ export function RashGuideScreen(): ReactElement {
         <AdviceRow icon="eye-outline" text={t('rashGuide.darkerSkin')} />
         <AdviceRow icon="thermometer" text={t('rashGuide.noRash')} />
       </ListGroup>
-      <Notice tone="danger" title={t('spreading.doctorTitle')} message={t('rashGuide.seekCare')}>
+      <Notice tone="danger" title={t('rashGuide.seekCareTitle')} message={t('rashGuide.seekCare')}>
         <CallButton country={country} line="nonEmergency" />
       </Notice>
       <Footnote text={t('rashGuide.pictureNote')} />

@@ -144,8 +144,8 @@ export function SummaryDocument({ summary }: { summary: BiteSummary }): ReactEle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  labelColumn: { flex: 2 },
-  valueColumn: { flex: 3 },
+  labelColumn: { flex: 4 },
+  valueColumn: { flex: 5 },
   answer: { flexDirection: 'row', gap: 6 },
   answerText: { flex: 1 },
   entry: { gap: 2, padding: spacing.lg },

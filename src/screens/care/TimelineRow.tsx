@@ -48,7 +48,7 @@ export function TimelineRow({
               styles.bar,
               {
                 width: `${(100 * widthMillimetres) / maxWidthMillimetres}%`,
-                backgroundColor: colors.primary,
+                backgroundColor: colors.activity3,
               },
             ]}
           />
