@@ -6,9 +6,11 @@ import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
 import { ProphylaxisPrompt } from '../../../components/care/ProphylaxisPrompt';
 import { SpreadingPrompt } from '../../../components/care/SpreadingPrompt';
+import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
+import { useTheme } from '../../../context/ThemeContext';
 import type { Bite } from '../../../data/bites/bite';
 import {
   getCurrentCheckDate,
@@ -38,6 +40,7 @@ interface BiteWatchProps {
 export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
   const { t } = useTranslation(['bites', 'common']);
   const navigation = useNavigation<AppNavigation>();
+  const { isLargeText } = useTheme();
   const title = useBiteTitle(bite);
   const today = useAppSelector(selectToday);
   const date = getCurrentCheckDate(bite, today);
@@ -49,6 +52,10 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
   const { scrollRef, handleLayout } = useScrollIntoView(needsCare);
   const { kind, name } = bite.subject;
   const biteId = bite.id;
+  const editAction = {
+    label: t('common:actions.edit'),
+    onPress: () => navigation.navigate('BiteEditor', { biteId }),
+  };
 
   return (
     <Screen
@@ -57,12 +64,11 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
         <ScreenHeader
           title={title}
           action={
-            <Button
-              variant="plain"
-              isCompact
-              label={t('common:actions.edit')}
-              onPress={() => navigation.navigate('BiteEditor', { biteId })}
-            />
+            isLargeText ? (
+              <IconButton icon="pencil-outline" {...editAction} />
+            ) : (
+              <Button variant="plain" isCompact {...editAction} />
+            )
           }
         />
       }

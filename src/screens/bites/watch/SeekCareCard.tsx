@@ -72,11 +72,6 @@ export function SeekCareCard({ bite, checks, onLayout }: SeekCareCardProps): Rea
           </Text>
         ))}
         <Text>{t(`seekCare.${clinician}.message`)}</Text>
-        {isPerson && (
-          <Text variant="caption" color="textSecondary">
-            {t('seekCare.regionalDiseases', { diseases: diseases.join(t('listSeparator')) })}
-          </Text>
-        )}
       </View>
       {isPerson && <CallButton country={currentCountry} line="nonEmergency" />}
       <ButtonRow>
@@ -95,6 +90,11 @@ export function SeekCareCard({ bite, checks, onLayout }: SeekCareCardProps): Rea
           />
         )}
       </ButtonRow>
+      {isPerson && (
+        <Text variant="caption" color="textSecondary">
+          {t('seekCare.regionalDiseases', { diseases: diseases.join(t('listSeparator')) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import { getAskedSymptoms, sortSymptoms, type Symptom } from '../../../data/bite
 import { findCheck } from '../../../data/bites/watch';
 import type { CalendarDate } from '../../../data/dates/calendarDate';
 import { radius, spacing } from '../../../data/theme/layout';
+import { useContentWidth } from '../../../hooks/useContentWidth';
 import { useAppSelector } from '../../../hooks/useStore';
 
 const symptomIcons: Record<Symptom, IconName> = {
@@ -30,11 +31,25 @@ const symptomIcons: Record<Symptom, IconName> = {
   biteSwelling: 'bullseye',
 };
 
+/** The width that a tile's margin, padding and icon take from its label. */
+const TILE_INSET = 62;
+const AVERAGE_CHARACTER_WIDTH = 8.5;
+
+/** Returns false if a word of `labels` would have to break in a tile of half the width. */
+function useFitsTwoColumns(labels: string[]): boolean {
+  const { fontScale, isLargeText } = useTheme();
+  const labelWidth = useContentWidth() / 2 - TILE_INSET;
+  const maxWordLength = labelWidth / (AVERAGE_CHARACTER_WIDTH * fontScale);
+  const words = labels.flatMap((label) => label.split(' '));
+  return !isLargeText && words.every((word) => word.length <= maxWordLength);
+}
+
 interface AnswerTileProps {
   label: string;
   icon: IconName;
   selectedColor: 'danger' | 'primary';
   isSelected: boolean;
+  isHalfWidth?: boolean;
   onPress(): void;
 }
 
@@ -43,9 +58,10 @@ function AnswerTile({
   icon,
   selectedColor,
   isSelected,
+  isHalfWidth = false,
   onPress,
 }: AnswerTileProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { colors } = useTheme();
   const color = isSelected ? selectedColor : 'text';
   return (
     <Touchable
@@ -56,7 +72,7 @@ function AnswerTile({
       style={[
         styles.tile,
         {
-          flexBasis: isLargeText ? '100%' : '45%',
+          flexBasis: isHalfWidth ? '45%' : '100%',
           backgroundColor: colors.surface,
           borderColor: isSelected ? colors[selectedColor] : colors.border,
         },
@@ -84,6 +100,7 @@ export function SymptomChecklist({ bite, date, onAnswer }: SymptomChecklistProps
   const recorded = check?.symptoms ?? [];
   // A bite that was changed between a person and a pet still shows what was recorded before.
   const symptoms = sortSymptoms([...getAskedSymptoms(bite.subject.kind === 'pet'), ...recorded]);
+  const hasTwoColumns = useFitsTwoColumns(symptoms.map((symptom) => t(`symptoms.${symptom}`)));
   return (
     <>
       {check?.isSkinChecked === false && <Notice message={t('check.skinOnly')} />}
@@ -96,6 +113,7 @@ export function SymptomChecklist({ bite, date, onAnswer }: SymptomChecklistProps
               label={t(`symptoms.${symptom}`)}
               icon={symptomIcons[symptom]}
               selectedColor="danger"
+              isHalfWidth={hasTwoColumns}
               isSelected={isSelected}
               onPress={() =>
                 onAnswer({ type: isSelected ? 'symptomRemoved' : 'symptomAdded', symptom })
