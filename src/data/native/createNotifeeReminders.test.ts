@@ -1,7 +1,20 @@
 import notifee, { EventType } from '@notifee/react-native';
 import { createNotifeeReminders } from './createNotifeeReminders';
 
-jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
+jest.mock('@notifee/react-native', () => ({
+  __esModule: true,
+  default: {
+    createChannel: jest.fn(),
+    createTriggerNotification: jest.fn(),
+    getTriggerNotifications: jest.fn(),
+    onBackgroundEvent: jest.fn(),
+    onForegroundEvent: jest.fn(),
+  },
+  AlarmType: { SET_AND_ALLOW_WHILE_IDLE: 1 },
+  AndroidImportance: { DEFAULT: 3 },
+  EventType: { PRESS: 1, DELIVERED: 3 },
+  TriggerType: { TIMESTAMP: 0 },
+}));
 
 const reminder = {
   notificationId: 'watch-2027-05-14',
