@@ -30,7 +30,7 @@ test('Guide from locale', async () => {
 
 test('Offline guide and diseases', async () => {
   const services = await createTestServices();
-  services.connectivity?.setOnline(false);
+  services.connectivity.setOnline(false);
 
   await renderApp(services);
 

@@ -112,6 +112,7 @@ describe('the automatic region', () => {
 
     expectRegion('Britain and Ireland');
     expect(screen.getByText(/^Your location could not be found/)).toBeOnTheScreen();
+    expect(services.server.fetch).not.toHaveBeenCalled();
   });
 
   test('keeps the last region, with a notice, when an update fails', async () => {

@@ -30,6 +30,14 @@ describe('the removal guide', () => {
     expect(screen.getAllByText(/^Don’t (burn it|cover it with oil|squeeze)/)).toHaveLength(3);
   });
 
+  test('leads to the bite editor', async () => {
+    await openScreen(/^Found a tick/);
+
+    await press('Log this bite');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
+
   test('changes its steps with the country', async () => {
     await openScreen(/^Found a tick/);
 

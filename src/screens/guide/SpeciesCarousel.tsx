@@ -24,8 +24,9 @@ interface SpeciesCardProps {
 function SpeciesCard({ species, width, onPress }: SpeciesCardProps): ReactElement {
   const { colors } = useTheme();
   const hasCommonName = species.name !== species.latinName;
+  const label = hasCommonName ? `${species.name}, ${species.latinName}` : species.name;
   return (
-    <Touchable label={species.name} onPress={onPress} style={{ width }}>
+    <Touchable label={label} onPress={onPress} style={{ width }}>
       <Card isFlush style={styles.card}>
         <View style={[styles.picture, { backgroundColor: colors.illustrationBackground }]}>
           <TickIllustration genus={species.genus} speciesId={species.id} size={112} />
