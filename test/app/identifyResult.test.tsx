@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { prepareScenario as prepareFamily } from '../../dev/scenarios/family';
 import { capture, createIdentifyServices, fixModelScores, openIdentifyTab } from '../identifyTab';
 import { press } from '../renderApp';
@@ -100,7 +100,7 @@ describe('attaching to a logged bite', () => {
 
     await press('Attach to bite');
 
-    expect(screen.getByRole('button', { name: /^Mia.*Replaces Ixodes$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Mia.*Replaces Ixodes$/s })).toBeOnTheScreen();
   });
 
   test('keeps the bite’s genus when the result is uncertain', async () => {
@@ -120,6 +120,42 @@ describe('attaching to a logged bite', () => {
 
     expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
     expect(findStoredBite(services, 'Mia')).toMatchObject({ genus: 'Ixodes', photoFileName: null });
+  });
+});
+
+describe('attaching to a new bite', () => {
+  async function openEditor() {
+    const services = await showResult(CONFIDENT);
+    await press('Attach to bite');
+    await press('Choose from a list');
+    await press('Neck', 'radio');
+    return services;
+  }
+
+  test('writes no file before the bite is saved', async () => {
+    const { photoStorage } = await openEditor();
+
+    expect(photoStorage.writePhoto).not.toHaveBeenCalled();
+  });
+
+  test('saves the still and the genus with the bite', async () => {
+    const services = await openEditor();
+
+    await press('Save');
+
+    const bite = findStoredBite(services, '');
+    expect(bite).toMatchObject({ genus: 'Ixodes', genusConfidence: 0.87 });
+    expect([...services.photoStorage.files.keys()]).toEqual([bite.photoFileName]);
+  });
+
+  test('lets the user clear the genus', async () => {
+    const services = await openEditor();
+
+    const genusChoices = within(screen.getByLabelText('Which tick was it?'));
+    fireEvent.press(genusChoices.getByRole('radio', { name: 'Not sure' }));
+    await press('Save');
+
+    expect(findStoredBite(services, '')).toMatchObject({ genus: null, genusConfidence: null });
   });
 });
 

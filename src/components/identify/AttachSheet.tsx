@@ -47,7 +47,7 @@ export function AttachSheet({
   function getSubtitle({ occurredAt, genus }: Bite): string {
     const date = formatDateTime(occurredAt);
     const isGenusReplaced = genus && tick.genus && genus !== tick.genus;
-    return isGenusReplaced ? `${date} · ${t('attach.replacesGenus', { genus })}` : date;
+    return isGenusReplaced ? `${date}\n${t('attach.replacesGenus', { genus })}` : date;
   }
 
   return (

@@ -49,7 +49,7 @@ export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactEleme
         accessible
         role="img"
         aria-label={t('key.remaining', { genera: genera.join(', ') })}
-        style={styles.grid}
+        style={[styles.grid, isPhotoBeside && { width: contentWidth - photoSide - GAP }]}
       >
         {GENERA.map((genus) => (
           <View key={genus} style={!genera.includes(genus) && styles.excluded}>
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   photo: { borderRadius: radius.control },
   enlargeIcon: { position: 'absolute', right: GAP, bottom: GAP },
-  grid: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   excluded: { opacity: 0.18 },
 });

@@ -55,6 +55,10 @@ export function IdentificationResultScreen({
           <View style={screenStyles.content}>
             <ResultHeadline identification={identification} />
             <ScoreBars identification={identification} />
+            {hasGenus && isLowConfidence && (
+              <ResultNote isWarning icon="alert-outline" message={t('result.lowConfidence')} />
+            )}
+            <ResultNote icon="information-outline" message={t('result.mayBeWrong')} />
             {downweightedGenera.length > 0 && (
               <Text variant="caption" color="textSecondary">
                 {t('result.regionalWeighting', {
@@ -63,10 +67,6 @@ export function IdentificationResultScreen({
                 })}
               </Text>
             )}
-            {hasGenus && isLowConfidence && (
-              <ResultNote isWarning icon="alert-outline" message={t('result.lowConfidence')} />
-            )}
-            <ResultNote icon="information-outline" message={t('result.mayBeWrong')} />
             <View style={styles.actions}>
               {hasGenus ? attachButton : compareButton}
               {hasGenus ? compareButton : attachButton}

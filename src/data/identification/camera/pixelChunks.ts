@@ -12,7 +12,7 @@ export function packPixels(pixels: Uint8Array): string[] {
   return chunks;
 }
 
-/** `chunks` is a host object that has only indices and `length`. */
+/** `chunks` can arrive as a proxy of a native array, so only indices and `length` are used. */
 export function unpackPixels(chunks: ArrayLike<string>): Uint8Array {
   const text = Array.from({ length: chunks.length }, (_, index) => chunks[index]).join('');
   const pixels = new Uint8Array(text.length);
