@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { prepareScenario as prepareExpiredTrial } from '../../dev/scenarios/expired-trial';
 import { createTestServices } from '../createTestServices';
+import { preloadShippedModel } from '../identifyTab';
 import { openTab, press, renderApp } from '../renderApp';
 
 const tabNames = ['Guide', 'Diseases', 'Map', 'Bites', 'Identify'];
 
-test('12. Trial expiry', async () => {
+beforeAll(preloadShippedModel);
+
+test('Trial expiry', async () => {
   await renderApp(await createTestServices({ scenario: prepareExpiredTrial }));
   for (const tabName of tabNames) {
     await openTab(tabName);

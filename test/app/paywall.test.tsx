@@ -202,7 +202,7 @@ describe('launch while the store is slow', () => {
 });
 
 test.each([
-  [/^Tick attached right now/, /Remov/],
+  [/^Tick attached right now/, 'Remove a tick'],
   [/^Feeling unwell/, 'Warning signs'],
   ['Settings', 'Settings'],
   ['Terms', 'Terms of use'],

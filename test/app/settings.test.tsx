@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { prepareScenario as prepareExpiredTrial } from '../../dev/scenarios/expired-trial';
 import { prepareScenario as prepareFamily } from '../../dev/scenarios/family';
 import { FAKE_STORE_KEY, updateFakeStore } from '../../dev/services/createFakeStore';
@@ -26,7 +26,7 @@ async function openYourData(scenario) {
 /** The confirmation sheet's button repeats the label of the button that opens it. */
 async function pressAndConfirm(name) {
   await press(name);
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  fireEvent.press(within(screen.getAllByLabelText(`${name}?`)[0]).getByRole('button', { name }));
   await advanceTimers();
 }
 
