@@ -4,7 +4,7 @@ import { describeLocation, describeSubject, describeSymptoms } from '../bites/de
 import { getDayNumber, type DayStatus } from '../bites/watch';
 import { isMeasurement } from '../care/growth';
 import { listTimelineEntries } from '../care/timeline';
-import { formatWidth, type WidthUnit } from '../care/width';
+import { formatWidth, formatWidthNumber, type WidthUnit } from '../care/width';
 import type { CalendarDate } from '../dates/calendarDate';
 import { createFormatters } from '../dates/formatters';
 import { listSymptomOnsets, listSymptomPeriods, type SymptomPeriod } from './symptomPeriods';
@@ -90,11 +90,12 @@ function describeWidthTrend(
   const { formatDate } = createFormatters(locale, uses24HourClock);
   const measurements = bite.observations.filter(isMeasurement).slice(-TREND_MEASUREMENT_COUNT);
   if (measurements.length === 0) return null;
+  const widths = measurements.map(({ widthMillimetres }) =>
+    formatWidthNumber(widthMillimetres, 'centimetres', locale),
+  );
   return {
     label: t('entry.width'),
-    value: measurements
-      .map(({ widthMillimetres }) => formatWidth(t, widthMillimetres, 'centimetres', locale))
-      .join(TREND_SEPARATOR),
+    value: t('width.values.centimetres', { value: widths.join(TREND_SEPARATOR) }),
     remark: measurements.map(({ date }) => formatDate(date, 'short')).join(TREND_SEPARATOR),
   };
 }

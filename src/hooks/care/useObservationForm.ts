@@ -33,6 +33,7 @@ interface ObservationFormOptions {
   /** Undefined for a new observation. */
   observation: Observation | undefined;
   defaultDate: CalendarDate;
+  onInvalid(): void;
   onSaved(): void;
 }
 
@@ -40,6 +41,7 @@ export function useObservationForm({
   biteId,
   observation,
   defaultDate,
+  onInvalid,
   onSaved,
 }: ObservationFormOptions): ObservationForm {
   const dispatch = useAppDispatch();
@@ -55,7 +57,11 @@ export function useObservationForm({
 
   const save = useAsyncAction(async () => {
     const result = validateObservationDraft(draft, unit);
-    if ('error' in result) return setError(result.error);
+    if ('error' in result) {
+      setError(result.error);
+      onInvalid();
+      return;
+    }
     const isWidthChanged = result.widthMillimetres !== observation?.widthMillimetres;
     const details = { id, ...result, ...(isWidthChanged && { isGrowthDismissed: false }) };
     const newPhoto = typeof draft.photo === 'string' ? undefined : draft.photo;

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { DiscardChangesSheet } from '../../components/bites/DiscardChangesSheet';
 import { PhotoField } from '../../components/bites/PhotoField';
 import { Button } from '../../components/Button';
@@ -36,10 +37,13 @@ function ObservationEditor({
   const { observationId, date = getLatestObservationDate(bite, today) } = route.params;
   const observation = bite.observations.find(({ id }) => id === observationId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const widthFieldOffset = useRef(0);
   const form = useObservationForm({
     biteId: bite.id,
     observation,
     defaultDate: date,
+    onInvalid: () => scrollRef.current?.scrollTo({ y: widthFieldOffset.current, animated: false }),
     onSaved: openTimeline,
   });
   const guard = useLeaveGuard(form.hasChanges);
@@ -69,7 +73,11 @@ function ObservationEditor({
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('entry.title')} />} footer={footer}>
+    <Screen
+      scrollRef={scrollRef}
+      header={<ScreenHeader title={t('entry.title')} />}
+      footer={footer}
+    >
       <ObservationDateField
         bite={bite}
         date={form.draft.date}
@@ -83,6 +91,7 @@ function ObservationEditor({
         error={form.error === 'empty' ? undefined : form.error}
         onChangeText={(width) => form.changeDraft({ width })}
         onChangeUnit={form.changeUnit}
+        onLayout={({ nativeEvent }) => (widthFieldOffset.current = nativeEvent.layout.y)}
       />
       <TextField
         multiline

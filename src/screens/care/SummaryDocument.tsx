@@ -60,6 +60,7 @@ function FactRow({ label, value, remark, isLatinName }: SummaryFact): ReactEleme
 }
 
 function PeriodRow({ dates, days, answer, status }: BiteSummary['periods'][number]): ReactElement {
+  const { isLargeText } = useTheme();
   const { icon, color } = ANSWER_STYLES[status];
   const label = (
     <>
@@ -70,7 +71,7 @@ function PeriodRow({ dates, days, answer, status }: BiteSummary['periods'][numbe
   return (
     <TableRow label={label}>
       <View style={styles.answer}>
-        <Icon name={icon} size={20} color={color} />
+        {!isLargeText && <Icon name={icon} size={20} color={color} />}
         <Text
           variant={status === 'symptoms' ? 'calloutStrong' : 'callout'}
           color={color}

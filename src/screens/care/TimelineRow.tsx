@@ -24,12 +24,15 @@ export function TimelineRow({
   onPress,
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation('bites');
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const heading = useEntryHeading()(entry);
   const formatWidth = useWidthFormatter();
   const { photoFileName, widthMillimetres, note } = entry;
   const width = widthMillimetres && formatWidth(widthMillimetres);
   const label = [heading, width, photoFileName && t('photo.label'), note].filter(Boolean);
+  const thumbnail = photoFileName !== null && (
+    <BitePhoto photo={photoFileName} style={styles.thumbnail} />
+  );
   return (
     <Touchable label={label.join(t('listSeparator'))} onPress={onPress} style={styles.row}>
       <View style={styles.summary}>
@@ -38,9 +41,10 @@ export function TimelineRow({
           {width ? <Text variant="heading">{width}</Text> : null}
           {note ? <Text variant="callout">{note}</Text> : null}
         </View>
-        {photoFileName && <BitePhoto photo={photoFileName} style={styles.thumbnail} />}
+        {!isLargeText && thumbnail}
         <Icon name="chevron-right" color="outline" />
       </View>
+      {isLargeText && thumbnail}
       {widthMillimetres !== null && (
         <View style={[styles.track, { backgroundColor: colors.background }]}>
           <View

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { MAX_WIDTH_MILLIMETRES } from '../../data/bites/bite';
@@ -9,11 +10,12 @@ import {
   type WidthError,
   type WidthUnit,
 } from '../../data/care/width';
+import { spacing } from '../../data/theme/layout';
 import { useWidthFormatter } from '../../hooks/care/useWidthFormatter';
 
 const EXAMPLE_WIDTH = 2.5;
 
-interface WidthFieldProps {
+interface WidthFieldProps extends Pick<ViewProps, 'onLayout'> {
   text: string;
   unit: WidthUnit;
   error: WidthError | undefined;
@@ -27,6 +29,7 @@ export function WidthField({
   error,
   onChangeText,
   onChangeUnit,
+  onLayout,
 }: WidthFieldProps): ReactElement {
   const { t } = useTranslation('care');
   const formatWidth = useWidthFormatter();
@@ -38,7 +41,7 @@ export function WidthField({
     }),
   };
   return (
-    <>
+    <View onLayout={onLayout} style={styles.field}>
       <TextField
         label={t('entry.width')}
         hint={t('entry.widthHint')}
@@ -53,6 +56,8 @@ export function WidthField({
         value={unit}
         onChange={onChangeUnit}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -4,6 +4,10 @@ import { createTestServices } from '../../createTestServices';
 import { press, renderApp } from '../../renderApp';
 import { openBite } from './openBite';
 
+jest.mock('../../../src/data/content/locales/de/care.json', () => ({
+  summary: { symptoms: 'Symptome nach Datum', share: 'Teilen' },
+}));
+
 async function openSummary(fields) {
   const { services } = await openBite(fields);
   await press('Summary for the doctor');
@@ -34,17 +38,18 @@ test('another language changes the summary, and not the app', async () => {
 
   await chooseLanguage('Deutsch');
 
+  expect(screen.getByRole('heading', { name: 'Symptome nach Datum' })).toBeOnTheScreen();
   expect(screen.getByText(/^5\. Mai 2027/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
 });
 
 test('the shared text is in the chosen language', async () => {
   const { getSharedContent } = await openSummary();
-  await chooseLanguage('日本語');
+  await chooseLanguage('Deutsch');
 
   await press('Share');
 
-  expect(getSharedContent().text).toContain('2027年5月5日');
+  expect(getSharedContent().text).toContain('Symptome nach Datum\n5. Mai');
 });
 
 describe('with a photo', () => {
