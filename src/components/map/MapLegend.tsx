@@ -13,12 +13,14 @@ export function MapLegend(): ReactElement {
       <Text variant="caption" color="textSecondary" style={styles.title}>
         {t('summary.legend')}
       </Text>
-      {COUNT_BANDS.map((band) => (
-        <View key={band} style={styles.entry}>
-          <CountMarker band={band} />
-          <Text variant="captionStrong">{COUNT_BAND_LABELS[band]}</Text>
-        </View>
-      ))}
+      <View style={styles.entries}>
+        {COUNT_BANDS.map((band) => (
+          <View key={band} style={styles.entry}>
+            <CountMarker band={band} />
+            <Text variant="captionStrong">{COUNT_BAND_LABELS[band]}</Text>
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -26,5 +28,6 @@ export function MapLegend(): ReactElement {
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
   title: { flexGrow: 1, maxWidth: '100%' },
+  entries: { flexDirection: 'row', gap: spacing.md },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
