@@ -16,6 +16,8 @@ export interface SheetProps {
   onClose(): void;
   /** The sheet has left the screen. iOS can present another sheet or a picker only from here. */
   onHidden?(): void;
+  /** Names the current step of a sheet with several. A new value scrolls back to the top. */
+  contentKey?: string;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -27,6 +29,7 @@ export function Sheet({
   title,
   onClose,
   onHidden,
+  contentKey,
   footer,
   children,
 }: SheetProps): ReactElement {
@@ -70,7 +73,11 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          key={contentKey}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>

@@ -72,6 +72,7 @@ export function ReportSheet({ fallbackCamera, ...sheetProps }: ReportSheetProps)
   return (
     <Sheet
       title={step.name === 'area' ? t('report.areaTitle') : t('report.title')}
+      contentKey={step.name}
       footer={<ReportActions draft={draft} onClose={sheetProps.onClose} />}
       {...sheetProps}
     >
