@@ -29,7 +29,7 @@ export function TimelineRow({
   const formatWidth = useWidthFormatter();
   const { photoFileName, widthMillimetres, note } = entry;
   const width = widthMillimetres && formatWidth(widthMillimetres);
-  const label = [heading, width, photoFileName && t('photo.label'), note].filter(Boolean);
+  const label = [heading, width, note, photoFileName && t('photo.label')].filter(Boolean);
   const thumbnail = photoFileName !== null && (
     <BitePhoto photo={photoFileName} style={styles.thumbnail} />
   );

@@ -58,7 +58,9 @@ export const screenStates = [
     options: family,
     async reach(app) {
       await openBiteLink(app, 'timeline.add');
-      await app.page.getByRole('textbox', { name: app.t('care:entry.note') }).fill('Draft');
+      await app.page
+        .getByRole('textbox', { name: app.t('care:entry.note'), exact: true })
+        .fill('Draft');
       await app.tap(app.t('actions.save'));
       await app.tap('Draft');
       await app.tap(app.t('care:entry.delete'));
@@ -71,7 +73,9 @@ export const screenStates = [
     options: family,
     async reach(app) {
       await openBiteLink(app, 'timeline.add');
-      await app.page.getByRole('textbox', { name: app.t('care:entry.width') }).fill('250');
+      await app.page
+        .getByRole('textbox', { name: app.t('care:entry.width'), exact: true })
+        .fill('250');
       await app.tap(app.t('actions.save'));
     },
   },
