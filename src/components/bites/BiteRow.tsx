@@ -22,7 +22,7 @@ import { Icon, type IconName } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { WatchRing } from './WatchRing';
+import { RING_SIZE, WatchRing } from './WatchRing';
 
 const subjectIcons: Record<Subject['kind'], IconName> = {
   self: 'account-outline',
@@ -74,22 +74,36 @@ export function BiteRow({ bite, onPress }: BiteRowProps): ReactElement {
   const subtitle = `${t('watch.day', { day, dayCount: WATCH_DAY_COUNT })} · ${date}`;
   const badge = getBadge(t, bite, today);
   return (
-    <Touchable label={`${title}, ${subtitle}, ${badge.label}`} onPress={onPress} style={styles.row}>
-      {!isLargeText && <WatchRing day={day} />}
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="callout" color="textSecondary" style={styles.subtitle}>
-          {subtitle}
-        </Text>
-        <Badge {...badge} />
-      </View>
-      <Icon name="chevron-right" color="outline" />
-    </Touchable>
+    <View style={styles.container}>
+      <Touchable
+        label={`${title}, ${subtitle}, ${badge.label}`}
+        onPress={onPress}
+        style={[styles.row, !isLargeText && styles.ringInset]}
+      >
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="callout" color="textSecondary" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+          <Badge {...badge} />
+        </View>
+        <Icon name="chevron-right" color="outline" />
+      </Touchable>
+      {/* Outside the control, whose label would otherwise have to repeat the ring's number. */}
+      {!isLargeText && (
+        <View style={styles.ring}>
+          <WatchRing day={day} />
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md + 2, padding: spacing.lg },
+  container: { justifyContent: 'center' },
+  ringInset: { paddingLeft: spacing.lg + RING_SIZE + spacing.md + 2 },
+  ring: { position: 'absolute', left: spacing.lg, pointerEvents: 'none' },
   texts: { flex: 1 },
   subtitle: { marginBottom: 6 },
 });

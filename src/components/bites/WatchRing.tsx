@@ -5,10 +5,10 @@ import { useTheme } from '../../context/ThemeContext';
 import { WATCH_DAY_COUNT } from '../../data/bites/watch';
 import { Text } from '../Text';
 
-const SIZE = 60;
+export const RING_SIZE = 60;
 const STROKE_WIDTH = 6;
-const CENTER = SIZE / 2;
-const RADIUS = (SIZE - STROKE_WIDTH) / 2;
+const CENTER = RING_SIZE / 2;
+const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 
 export function WatchRing({ day }: { day: number }): ReactElement {
@@ -17,7 +17,7 @@ export function WatchRing({ day }: { day: number }): ReactElement {
   return (
     <View aria-hidden style={styles.ring}>
       <View style={styles.arc}>
-        <Svg width={SIZE} height={SIZE}>
+        <Svg width={RING_SIZE} height={RING_SIZE}>
           <Circle {...circle} stroke={colors.primaryContainer} />
           <Circle
             {...circle}
@@ -35,6 +35,6 @@ export function WatchRing({ day }: { day: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
   arc: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
 });

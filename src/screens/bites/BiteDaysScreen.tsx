@@ -43,7 +43,7 @@ export function BiteDaysScreen({ navigation, route }: ScreenProps<'BiteDays'>): 
     return (
       <ListRow
         key={date}
-        leading={<DayCell day={day} status={status} style={styles.cell} />}
+        leading={<DayCell status={status} style={styles.cell} />}
         title={day ? `${t('watch.dayNumber', { day })} · ${dateText}` : dateText}
         subtitle={answerTexts[status]}
         onPress={() => navigation.navigate('BiteDayCheck', { biteId, date })}

@@ -8,7 +8,8 @@ import type { DayStatus } from '../../../data/bites/watch';
 export const DAY_CELL_RADIUS = 8;
 
 interface DayCellProps {
-  day: number | undefined;
+  /** Shown until the day is answered. Without it, the cell shows a dash. */
+  day?: number;
   status: DayStatus;
   style: StyleProp<ViewStyle>;
 }
@@ -27,7 +28,7 @@ export function DayCell({ day, status, style }: DayCellProps): ReactElement {
       {status === 'noSymptoms' && <Icon name="check" size={16} color="primary" />}
       {(status === 'unanswered' || status === 'upcoming') && (
         <Text variant="caption" color="textSecondary" maxScale={1}>
-          {day}
+          {day ?? <Icon name="minus" size={16} color="textSecondary" />}
         </Text>
       )}
     </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -28,7 +28,7 @@ interface WatchOverviewProps {
   onPress(): void;
 }
 
-/** The whole card is one control, which opens the day-by-day list: its spoken equivalent. */
+/** The grid is hidden from screen readers: the day-by-day list that it opens is its equivalent. */
 export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactElement {
   const { t } = useTranslation('bites');
   const { colors } = useTheme();
@@ -50,50 +50,55 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
     count > 0 && status !== 'closed' ? t('watch.unansweredDays', { count }) : '';
 
   return (
-    <Card isFlush>
-      <Touchable
-        label={[title, subtitle, unansweredText, t('watch.allDays')].filter(Boolean).join(', ')}
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text variant="callout" color="textSecondary">
+          {subtitle}
+        </Text>
+      </View>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
         onPress={onPress}
-        style={styles.content}
+        style={({ pressed }) => [styles.grid, pressed && styles.pressed]}
       >
-        <View style={styles.line}>
-          <Text variant="title">{title}</Text>
-          <Text variant="callout" color="textSecondary">
-            {subtitle}
-          </Text>
-        </View>
-        <View aria-hidden style={styles.grid}>
-          {rows.map((row, index) => (
-            <View key={index} style={styles.row}>
-              {row.map(({ day, status: dayStatus }) => (
-                <View
-                  key={day}
-                  style={[styles.outline, day === currentDay && { borderColor: colors.text }]}
-                >
-                  <DayCell day={day} status={dayStatus} style={styles.cell} />
-                </View>
-              ))}
-            </View>
-          ))}
-        </View>
-        <View style={styles.line}>
-          <View style={styles.link}>
-            <Text variant="calloutStrong" color="primary" style={styles.linkText}>
-              {t('watch.allDays')}
-            </Text>
-            <Icon name="chevron-right" size={20} color="primary" />
+        {rows.map((row, index) => (
+          <View key={index} style={styles.row}>
+            {row.map(({ day, status: dayStatus }) => (
+              <View
+                key={day}
+                style={[styles.outline, day === currentDay && { borderColor: colors.text }]}
+              >
+                <DayCell day={day} status={dayStatus} style={styles.cell} />
+              </View>
+            ))}
           </View>
-          <Text variant="caption" color="textSecondary">
-            {unansweredText}
+        ))}
+      </Pressable>
+      <Touchable
+        label={[t('watch.allDays'), unansweredText].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={[styles.line, styles.linkRow]}
+      >
+        <View style={styles.link}>
+          <Text variant="calloutStrong" color="primary" style={styles.linkText}>
+            {t('watch.allDays')}
           </Text>
+          <Icon name="chevron-right" size={20} color="primary" />
         </View>
+        <Text variant="caption" color="textSecondary">
+          {unansweredText}
+        </Text>
       </Touchable>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm + 2, padding: spacing.lg, paddingBottom: spacing.md },
+  card: { gap: 0, paddingBottom: 0 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -101,7 +106,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  grid: { marginHorizontal: -OUTLINE_WIDTH - OUTLINE_GAP },
+  pressed: { opacity: 0.65 },
+  linkRow: { alignContent: 'center', paddingVertical: spacing.sm },
+  grid: { marginTop: spacing.sm + 2, marginHorizontal: -OUTLINE_WIDTH - OUTLINE_GAP },
   row: { flexDirection: 'row' },
   outline: {
     flex: 1,
