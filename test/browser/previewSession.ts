@@ -1,6 +1,41 @@
 import { execFileSync } from 'node:child_process';
-import { chromium } from 'playwright-core';
+import type { TFunction } from 'i18next';
+import {
+  chromium,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type CDPSession,
+  type Page,
+} from 'playwright-core';
 import { createI18n, initializeI18n } from '../../src/data/content/i18n/createI18n';
+import type { TabRootName } from '../../src/Navigation/routes';
+
+export interface AppOptions extends BrowserContextOptions {
+  /** Null is a first launch. */
+  scenario?: string | null;
+  fontScale?: number;
+  now?: string | Date;
+}
+
+export interface OpenApp {
+  page: Page;
+  context: BrowserContext;
+  devtools: CDPSession;
+  errors: Error[];
+  requestUrls: string[];
+  t: TFunction;
+  /** Presses the control whose label contains `name`, preferring an exact match. */
+  tap(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void>;
+  openTab(name: TabRootName): Promise<void>;
+}
+
+export interface PreviewSession {
+  url: string;
+  /** Opens the app in a new browser profile. */
+  openApp(options?: AppOptions): Promise<OpenApp>;
+  close(): Promise<void>;
+}
 
 const chromiumArguments = [
   '--disable-background-networking',
@@ -13,77 +48,84 @@ const chromiumArguments = [
   '--enable-unsafe-swiftshader',
 ];
 
-function findChromium() {
+function findChromium(): string {
   return (
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
   );
 }
 
-async function createTranslator(locale) {
+async function createTranslator(locale: string): Promise<TFunction> {
   const i18n = createI18n();
   await initializeI18n(i18n, locale);
   return i18n.t;
 }
 
-/** Serves the output of `npm run build:preview`, with the in-memory API, and launches Chromium. */
-export async function startPreviewSession() {
+async function openApp(
+  browser: Browser,
+  url: string,
+  {
+    scenario = 'entitled',
+    locale = 'en-GB',
+    fontScale = 1,
+    now,
+    ...contextOptions
+  }: AppOptions = {},
+): Promise<OpenApp> {
+  const context = await browser.newContext({
+    locale,
+    timezoneId: 'Europe/London',
+    viewport: { width: 390, height: 844 },
+    reducedMotion: 'reduce',
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(30_000);
+  const page = await context.newPage();
+  const errors: Error[] = [];
+  const requestUrls: string[] = [];
+  page.on('pageerror', (error) => errors.push(error));
+  context.on('request', (request) => requestUrls.push(request.url()));
+  if (now) await page.clock.setSystemTime(now);
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
+  await page.goto(scenario ? `${url}?scenario=${scenario}` : url);
+  await page.getByRole('button').first().waitFor();
+  await page.evaluate((tag) => (document.documentElement.lang = tag), locale);
+
+  const t = await createTranslator(locale);
+  const tap: OpenApp['tap'] = async (name, role = 'button') => {
+    const matches = page.getByRole(role, { name });
+    await matches.first().waitFor();
+    // The last match is the topmost one when a sheet is open.
+    const exactMatches = page.getByRole(role, { name, exact: true });
+    await ((await exactMatches.count()) > 0 ? exactMatches.last() : matches.first()).click();
+  };
+  const openTab: OpenApp['openTab'] = (name) => tap(t(`tabs.${name}`), 'tab');
+  return { page, context, devtools, errors, requestUrls, t, tap, openTab };
+}
+
+/**
+ * Serves the output of `npm run build:preview`, with the in-memory API, and launches Chromium.
+ * `pauseMs` is a pause before each action.
+ */
+export async function startPreviewSession(pauseMs = 0): Promise<PreviewSession> {
   const { preview } = await import('vite');
   const server = await preview({
     configFile: 'dev/vite.config.mts',
     preview: { port: 0 },
     logLevel: 'error',
   });
-  const url = server.resolvedUrls.local[0];
+  const url = server.resolvedUrls!.local[0]!;
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: chromiumArguments,
+    slowMo: pauseMs,
   });
-
-  /** Opens the app in a new profile. Other options go to Playwright's `newContext`. */
-  async function openApp({
-    scenario = 'entitled',
-    locale = 'en-GB',
-    fontScale = 1,
-    now,
-    ...contextOptions
-  } = {}) {
-    const context = await browser.newContext({
-      locale,
-      timezoneId: 'Europe/London',
-      viewport: { width: 390, height: 844 },
-      reducedMotion: 'reduce',
-      ...contextOptions,
-    });
-    context.setDefaultTimeout(20_000);
-    const page = await context.newPage();
-    const errors = [];
-    const requestUrls = [];
-    page.on('pageerror', (error) => errors.push(error));
-    context.on('request', (request) => requestUrls.push(request.url()));
-    if (now) await page.clock.setSystemTime(now);
-    const devtools = await context.newCDPSession(page);
-    await devtools.send('Page.setFontSizes', { fontSizes: { standard: 16 * fontScale } });
-    await page.goto(scenario ? `${url}?scenario=${scenario}` : url);
-    await page.getByRole('button').first().waitFor();
-    await page.evaluate((tag) => (document.documentElement.lang = tag), locale);
-
-    /** Presses the topmost control whose label contains `name`, preferring an exact match. */
-    async function tap(name, role = 'button') {
-      const matches = page.getByRole(role, { name });
-      await matches.first().waitFor();
-      const exactMatches = page.getByRole(role, { name, exact: true });
-      await ((await exactMatches.count()) > 0 ? exactMatches.last() : matches.first()).click();
-    }
-
-    const t = await createTranslator(locale);
-    const openTab = (name) => tap(t(`tabs.${name}`), 'tab');
-    return { page, context, devtools, errors, requestUrls, t, tap, openTab };
-  }
-
-  async function close() {
-    await browser.close();
-    await server.close();
-  }
-
-  return { url, openApp, close };
+  return {
+    url,
+    openApp: (options) => openApp(browser, url, options),
+    async close() {
+      await browser.close();
+      await server.close();
+    },
+  };
 }

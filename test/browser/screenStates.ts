@@ -1,7 +1,15 @@
 import { readdirSync } from 'node:fs';
+import type { AppOptions, OpenApp, PreviewSession } from './previewSession';
 
-/** Each file in states/ exports `screenStates`: `{ name, options?, reach? }` for each state. */
-export async function listScreenStates() {
+export interface ScreenState {
+  name: string;
+  options?: AppOptions;
+  /** Brings the opened app to this state. */
+  reach?(app: OpenApp): Promise<void>;
+}
+
+/** Each file in states/ exports `screenStates`. */
+export async function listScreenStates(): Promise<ScreenState[]> {
   const fileNames = readdirSync('test/browser/states');
   const modules = await Promise.all(fileNames.map((fileName) => import(`./states/${fileName}`)));
   return modules.flatMap((module) => module.screenStates);
@@ -10,7 +18,11 @@ export async function listScreenStates() {
 const SETTLE_MS = 300;
 
 /** Opens the app and brings it to `state`. `options` override those of the state. */
-export async function openScreenState(session, state, options = {}) {
+export async function openScreenState(
+  session: PreviewSession,
+  state: ScreenState,
+  options: AppOptions = {},
+): Promise<OpenApp> {
   const app = await session.openApp({ ...state.options, ...options });
   await state.reach?.(app);
   await app.page.evaluate(() => document.fonts.ready);
