@@ -50,7 +50,7 @@ export function Button({
   role,
   style,
 }: ButtonProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, contentWidth } = useTheme();
   const { foreground, background }: ButtonColors = isDisabled ? disabledColors : variants[variant];
   return (
     <Touchable
@@ -72,6 +72,8 @@ export function Button({
         variant={isCompact ? 'calloutStrong' : 'bodyStrong'}
         color={foreground}
         align="center"
+        // The padding of the button, and that of a card around it.
+        availableWidth={contentWidth - 4 * spacing.lg}
         style={styles.label}
       >
         {label}

@@ -22,6 +22,9 @@ interface ListRowProps {
   isSelected?: boolean;
 }
 
+/** The trailing icon and the gap before it. */
+const TRAILING_WIDTH = 34;
+
 function getTrailingIcon(role: ListRowProps['role'], isSelected: boolean): IconName {
   if (role === 'radio') return isSelected ? 'check-circle' : 'circle-outline';
   return role === 'link' ? 'open-in-new' : 'chevron-right';
@@ -37,12 +40,17 @@ export function ListRow({
   role = 'button',
   isSelected = false,
 }: ListRowProps): ReactElement {
-  const { isLargeText } = useTheme();
+  const { isLargeText, contentWidth } = useTheme();
   const content = (
     <>
       {!isLargeText && leading}
       <View style={styles.texts}>
-        <Text variant={role === 'radio' && !isSelected ? 'body' : 'bodyStrong'}>{title}</Text>
+        <Text
+          variant={role === 'radio' && !isSelected ? 'body' : 'bodyStrong'}
+          availableWidth={contentWidth - 2 * spacing.lg - (onPress ? TRAILING_WIDTH : 0)}
+        >
+          {title}
+        </Text>
         {subtitle ? (
           <Text variant="callout" color="textSecondary">
             {subtitle}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../data/theme/colors';
+import { spacing } from '../data/theme/layout';
 import { getTextStyle, type TextVariant } from '../data/theme/typography';
 
 export interface TextProps extends NativeTextProps {
@@ -12,6 +13,8 @@ export interface TextProps extends NativeTextProps {
   isItalic?: boolean;
   /** Limits the system's text size, for text inside a fixed shape. */
   maxScale?: number;
+  /** The width that the longest word must fit. By default, that of a card's content. */
+  availableWidth?: number;
 }
 
 export function Text({
@@ -20,11 +23,15 @@ export function Text({
   align,
   isItalic,
   maxScale = Infinity,
+  availableWidth,
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors, language, fontScale } = useTheme();
-  const options = { language, isItalic, fontScale: Math.min(fontScale, maxScale) };
+  const { colors, language, fontScale, contentWidth } = useTheme();
+  const text = textProps.children;
+  const width = availableWidth ?? contentWidth - 2 * spacing.lg;
+  const fit = typeof text === 'string' ? { text, width } : undefined;
+  const options = { language, isItalic, fit, fontScale: Math.min(fontScale, maxScale) };
   return (
     <NativeText
       // getTextStyle has already applied the system's text size.

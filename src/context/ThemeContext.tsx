@@ -1,8 +1,9 @@
 import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { Language } from '../data/content/i18n/localeIndex';
 import { FALLBACK_LANGUAGE } from '../data/content/i18n/resolveLanguage';
 import { darkColors, lightColors, type Colors } from '../data/theme/colors';
+import { MAX_CONTENT_WIDTH, spacing } from '../data/theme/layout';
 
 export interface Theme {
   isDark: boolean;
@@ -12,16 +13,29 @@ export interface Theme {
   fontScale: number;
   /** Rows of text should become columns. */
   isLargeText: boolean;
+  /** The width between a screen's gutters. */
+  contentWidth: number;
 }
 
 const LARGE_TEXT_SCALE = 1.3;
 
-function createTheme(isDark: boolean, language: Language, fontScale: number): Theme {
-  const colors = isDark ? darkColors : lightColors;
-  return { isDark, colors, language, fontScale, isLargeText: fontScale > LARGE_TEXT_SCALE };
+function createTheme(
+  isDark: boolean,
+  language: Language,
+  fontScale: number,
+  windowWidth: number,
+): Theme {
+  return {
+    isDark,
+    colors: isDark ? darkColors : lightColors,
+    language,
+    fontScale,
+    isLargeText: fontScale > LARGE_TEXT_SCALE,
+    contentWidth: Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * spacing.lg,
+  };
 }
 
-const ThemeContext = createContext(createTheme(false, FALLBACK_LANGUAGE, 1));
+const ThemeContext = createContext(createTheme(false, FALLBACK_LANGUAGE, 1, MAX_CONTENT_WIDTH));
 
 interface ThemeProviderProps {
   language: Language;
@@ -31,9 +45,10 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ language, fontScale, children }: ThemeProviderProps): ReactElement {
   const isDark = useColorScheme() === 'dark';
+  const { width } = useWindowDimensions();
   const theme = useMemo(
-    () => createTheme(isDark, language, fontScale),
-    [isDark, language, fontScale],
+    () => createTheme(isDark, language, fontScale, width),
+    [isDark, language, fontScale, width],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

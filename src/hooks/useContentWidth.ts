@@ -1,7 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-import { MAX_CONTENT_WIDTH, spacing } from '../data/theme/layout';
+import { useTheme } from '../context/ThemeContext';
 
-/** Returns the width between a screen's gutters. */
 export function useContentWidth(): number {
-  return Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * spacing.lg;
+  return useTheme().contentWidth;
 }

@@ -1,4 +1,5 @@
 import type { Language } from '../content/i18n/localeIndex';
+import { estimateLongestWordWidth } from './textWidth';
 
 const fontFamilies = {
   heading: { upright: 'Fraunces-SemiBold', italic: 'Fraunces-SemiBoldItalic' },
@@ -29,6 +30,8 @@ export interface TextStyleOptions {
   language: Language;
   fontScale: number;
   isItalic?: boolean;
+  /** Reduces the size of a heading, label or Latin name until each word of `text` fits `width`. */
+  fit?: { text: string; width: number };
 }
 
 export interface ResolvedTextStyle {
@@ -38,13 +41,19 @@ export interface ResolvedTextStyle {
   fontWeight?: '400' | '700';
 }
 
+const MIN_HEADING_SCALE = 0.7;
+
 /** Each weight is its own font family, because Android cannot select a bundled font by weight. */
 export function getTextStyle(
   variant: TextVariant,
-  { language, fontScale, isItalic = false }: TextStyleOptions,
+  { language, fontScale, isItalic = false, fit }: TextStyleOptions,
 ): ResolvedTextStyle {
   const { font, size, lineHeight, maxScale } = textVariants[variant];
-  const scale = Math.min(fontScale, maxScale);
+  let scale = Math.min(fontScale, maxScale);
+  if (fit && (font !== 'regular' || isItalic)) {
+    const fittingScale = fit.width / (size * estimateLongestWordWidth(fit.text));
+    scale = Math.min(scale, Math.max(fittingScale, font === 'heading' ? MIN_HEADING_SCALE : 1));
+  }
   const metrics = { fontSize: size * scale, lineHeight: lineHeight * scale };
   // Italic text is always a Latin name.
   if (isItalic) return { ...metrics, fontFamily: fontFamilies[font].italic };

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ProphylaxisPrompt } from '../../components/care/ProphylaxisPrompt';
 import { Aftercare } from '../../components/guide/Aftercare';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { IconCircle } from '../../components/IconCircle';
 import { Screen } from '../../components/Screen';

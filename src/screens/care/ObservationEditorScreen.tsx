@@ -6,7 +6,7 @@ import { PhotoField } from '../../components/bites/PhotoField';
 import { Button } from '../../components/Button';
 import { BiteLoader } from '../../components/care/BiteLoader';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Screen } from '../../components/Screen';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdviceRow } from '../../components/guide/AdviceRow';
 import { CallButton } from '../../components/guide/CallButton';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BitePhoto } from '../../components/bites/BitePhoto';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';

@@ -5,7 +5,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { AdviceRow } from '../../components/guide/AdviceRow';
 import { CallButton } from '../../components/guide/CallButton';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { LinkRow } from '../../components/guide/LinkRow';
 import { ListGroup } from '../../components/ListGroup';
 import { Notice } from '../../components/Notice';

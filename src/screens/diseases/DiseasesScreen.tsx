@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import type { Region } from '../../data/content/contentPack';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { TickIllustration } from '../../components/illustrations/TickIllustration';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Aftercare } from '../../components/guide/Aftercare';
 import { CurrentCountryCard } from '../../components/guide/CurrentCountryCard';
-import { Footnote } from '../../components/guide/Footnote';
+import { Footnote } from '../../components/Footnote';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
