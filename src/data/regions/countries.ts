@@ -9,7 +9,10 @@ export interface CountryFacts {
   healthServiceUrls: Record<string, string>;
 }
 
-const THL_URLS = { fi: 'https://thl.fi' };
+const THL_URLS = {
+  fi: 'https://thl.fi',
+  en: 'https://thl.fi/en/-/thl-has-published-instructions-on-what-to-do-when-a-tick-attaches-to-the-skin-1',
+};
 const ISS_URLS = { it: 'https://www.epicentro.iss.it/zecche/' };
 const PAHO_URLS = { es: 'https://www.paho.org/es' };
 
@@ -60,9 +63,9 @@ const countries = {
     emergencyNumber: '112',
     nonEmergencyNumber: '1733',
     healthServiceUrls: {
-      nl: 'https://www.sciensano.be',
+      nl: 'https://www.sciensano.be/nl/projecten/tekennet',
       fr: 'https://www.tiquesnet.be',
-      en: 'https://www.sciensano.be',
+      en: 'https://www.sciensano.be/en/health-topics/lyme-disease/prevention',
     },
   },
   LU: {
@@ -124,7 +127,7 @@ const countries = {
   },
   PL: {
     emergencyNumber: '112',
-    healthServiceUrls: { pl: 'https://pacjent.gov.pl' },
+    healthServiceUrls: { pl: 'https://pacjent.gov.pl/profilaktyka_chorob_odkleszczowych' },
   },
   CZ: {
     emergencyNumber: '155',
