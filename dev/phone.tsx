@@ -6,13 +6,14 @@ import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { nativeViews } from '../src/components/native/nativeViews';
 import { createNativeServices } from '../src/data/native/createNativeServices';
-import { createPreviewEntitlementServices } from './services/createPreviewEntitlementServices';
+import { createStoreEntitlements } from '../src/data/native/createStoreEntitlements';
+import { createFakeStore } from './services/createFakeStore';
 
 const nativeServices = createNativeServices();
 const services = {
   ...nativeServices,
   ...nativeViews,
-  ...createPreviewEntitlementServices(nativeServices),
+  entitlements: createStoreEntitlements(createFakeStore(nativeServices.storage)),
 };
 
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

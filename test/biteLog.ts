@@ -1,7 +1,7 @@
 import { createSampleBite, storeSampleBites } from '../dev/samples/sampleBites';
 import { BITE_KEY_PREFIX } from '../src/data/bites/biteRecords';
 import { createTestServices } from './createTestServices';
-import { SAMPLE_JPEG_BASE64 } from './fakes/createFakeBiteServices';
+import { SAMPLE_JPEG_BASE64 } from './fakes/fakePhotos';
 
 export const samplePhoto = { format: 'jpeg', base64: SAMPLE_JPEG_BASE64 };
 

@@ -2,14 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createScores, LABELS } from '../src/data/identification/pipeline/model';
 import { readImage } from '../tools/classifier/readImage';
 import { createTestServices } from './createTestServices';
-import { createFakeIdentificationServices } from './fakes/createFakeIdentificationServices';
+import { loadShippedModel } from './loadShippedModel';
 import { advanceTimers, openTab, press, renderApp } from './renderApp';
 
 /** For `beforeAll`: LiteRT reads its files in real time, so it loads before timers are faked. */
 export async function preloadShippedModel() {
   // It warns that Node has no WebGPU.
   const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  await createFakeIdentificationServices().classifier.loadModel();
+  await loadShippedModel();
   warn.mockRestore();
 }
 

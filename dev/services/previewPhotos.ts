@@ -30,11 +30,6 @@ export const previewPhotoPicker: PhotoPicker = {
 
 export const previewPhotoStorage: PhotoStorage = {
   writePhoto: async (fileName, base64) => localStorage.setItem(PREFIX + fileName, base64),
-  async readPhoto(fileName) {
-    const base64 = localStorage.getItem(PREFIX + fileName);
-    if (base64 === null) throw new Error(`No photo has fileName ${fileName}.`);
-    return base64;
-  },
   deletePhoto: async (fileName) => localStorage.removeItem(PREFIX + fileName),
   listPhotos: async () =>
     Object.keys(localStorage)

@@ -1,8 +1,8 @@
 import type { DateTime } from 'luxon';
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 import type { DataServices } from '../data/services';
-import type { CameraViews } from './cameraViews';
-import type { MapViews } from './mapViews';
+import type { CameraViewProps } from './cameraViews';
+import type { MapViewProps } from './mapViews';
 
 export interface StackViewProps {
   /** From the bottom of the stack to the top. */
@@ -24,13 +24,14 @@ export interface DateTimePickerProps {
   onCancel(): void;
 }
 
-/** Views that are drawn by a native library. */
-export interface CoreViews {
+/** The data layer's services, and the views that a native library draws. */
+export interface Services extends DataServices {
   StackView: ComponentType<StackViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Fills its parent. It needs the camera permission. */
+  CameraView: ComponentType<CameraViewProps>;
+  MapView: ComponentType<MapViewProps>;
 }
-
-export type Services = DataServices & CoreViews & CameraViews & MapViews;
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,9 +1,10 @@
 import type { DateTime } from 'luxon';
-import type { BiteServices } from './bites/biteServices';
-import type { EntitlementServices } from './entitlement/entitlementServices';
-import type { IdentificationServices } from './identification/identificationServices';
-import type { SightingServices } from './sightings/sightingServices';
-import type { SummaryServices } from './summary/summaryServices';
+import type { Entitlements } from './entitlement/entitlements';
+import type { Classifier } from './identification/identificationServices';
+import type { PhotoPicker, PhotoStorage } from './photos/photoServices';
+import type { Reminders } from './reminders/reminders';
+import type { Basemap, Connectivity, SightingsApi } from './sightings/sightingServices';
+import type { Sharing } from './summary/summaryServices';
 
 export interface Clock {
   /** Returns the current time in the device's current time zone. */
@@ -57,19 +58,21 @@ export interface Links {
   openUrl(url: string): Promise<void>;
 }
 
-export interface CoreServices {
+/** Everything outside JavaScript that the data layer uses. An entry point supplies it. */
+export interface DataServices {
   clock: Clock;
   device: Device;
   storage: KeyValueStorage;
   permissions: Permissions;
   location: LocationProvider;
   links: Links;
+  photoPicker: PhotoPicker;
+  photoStorage: PhotoStorage;
+  reminders: Reminders;
+  sharing: Sharing;
+  entitlements: Entitlements;
+  classifier: Classifier;
+  sightingsApi: SightingsApi;
+  connectivity: Connectivity;
+  basemap: Basemap;
 }
-
-/** Everything outside JavaScript that the data layer uses. An entry point supplies it. */
-export type DataServices = CoreServices &
-  BiteServices &
-  EntitlementServices &
-  IdentificationServices &
-  SightingServices &
-  SummaryServices;

@@ -1,4 +1,4 @@
-import type { CoreServices, Position } from '../services';
+import type { DataServices, Position } from '../services';
 
 export const POSITION_TIMEOUT_MS = 15_000;
 
@@ -9,7 +9,7 @@ export type PositionResult =
 export async function requestPosition({
   permissions,
   location,
-}: Pick<CoreServices, 'permissions' | 'location'>): Promise<PositionResult> {
+}: Pick<DataServices, 'permissions' | 'location'>): Promise<PositionResult> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if ((await permissions.requestPermission('location')) === 'denied') return { status: 'denied' };

@@ -3,7 +3,6 @@ import {
   exists,
   mkdir,
   readdir,
-  readFile,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -21,7 +20,6 @@ export const nativePhotoStorage: PhotoStorage = {
     await mkdir(DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
     await writeFile(getPath(fileName), base64, 'base64');
   },
-  readPhoto: (fileName) => readFile(getPath(fileName), 'base64'),
   async deletePhoto(fileName) {
     if (await exists(getPath(fileName))) await unlink(getPath(fileName));
   },

@@ -13,8 +13,6 @@ export interface PhotoPicker {
 /** The app's private photo directory. Records keep file names, because its path can change. */
 export interface PhotoStorage {
   writePhoto(fileName: string, base64: string): Promise<void>;
-  /** Resolves to the file in base64. */
-  readPhoto(fileName: string): Promise<string>;
   /** Also resolves when the file does not exist. */
   deletePhoto(fileName: string): Promise<void>;
   listPhotos(): Promise<string[]>;

@@ -2,7 +2,7 @@ import { createSampleBite, storeSampleBites } from '../../../dev/samples/sampleB
 import { createSampleObservation } from '../../../dev/samples/sampleObservations';
 import { getBiteKey } from '../../../src/data/bites/biteRecords';
 import { createTestServices } from '../../createTestServices';
-import { SAMPLE_JPEG_BASE64 } from '../../fakes/createFakeBiteServices';
+import { SAMPLE_JPEG_BASE64 } from '../../fakes/fakePhotos';
 import { openTab, press, renderApp } from '../../renderApp';
 
 /**

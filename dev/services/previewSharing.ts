@@ -1,8 +1,4 @@
-import type {
-  SharedContent,
-  SharedPhoto,
-  SummaryServices,
-} from '../../src/data/summary/summaryServices';
+import type { SharedContent, SharedPhoto, Sharing } from '../../src/data/summary/summaryServices';
 
 async function readPhoto({ uri, fileName }: SharedPhoto): Promise<File> {
   const blob = await (await fetch(uri)).blob();
@@ -31,7 +27,8 @@ async function openShareSheet({ subject, text, photos }: SharedContent): Promise
   });
 }
 
-export function createPreviewSummaryServices(): SummaryServices {
+export const previewSharing: Sharing = {
+  openShareSheet,
   // A browser shares from memory, so there are no temporary files.
-  return { sharing: { openShareSheet, removeTemporaryFiles: async () => undefined } };
-}
+  removeTemporaryFiles: async () => undefined,
+};

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-function createFakeClock(localTime, timeZone) {
+export function createFakeClock(localTime, timeZone) {
   let now = DateTime.fromISO(localTime, { zone: timeZone });
   return {
     getNow: () => now,
@@ -26,7 +26,7 @@ export function createFakeStorage() {
 }
 
 /** A requestable permission is granted on request. Set `statuses[kind] = 'denied'` to refuse it. */
-function createFakePermissions() {
+export function createFakePermissions() {
   const statuses = { camera: 'requestable', location: 'requestable', notifications: 'requestable' };
   return {
     statuses,
@@ -39,25 +39,18 @@ function createFakePermissions() {
   };
 }
 
-const freiburg = { latitude: 47.9959, longitude: 7.85222, accuracyMeters: 2000 };
-
-export function createFakeCoreServices({
-  locale = 'en-GB',
-  now = '2027-05-14T10:00',
-  timeZone = 'Europe/London',
-} = {}) {
+export function createFakeDevice(locale) {
   const preferences = {
     localeTags: [locale],
     uses24HourClock: true,
     usesMetricSystem: true,
     fontScale: 1,
   };
-  return {
-    clock: createFakeClock(now, timeZone),
-    device: { preferences, getPreferences: () => ({ ...preferences }) },
-    storage: createFakeStorage(),
-    permissions: createFakePermissions(),
-    location: { getCoarsePosition: jest.fn(async () => freiburg) },
-    links: { openUrl: jest.fn(async () => {}) },
-  };
+  return { preferences, getPreferences: () => ({ ...preferences }) };
+}
+
+/** The device is in Freiburg. */
+export function createFakeLocation() {
+  const position = { latitude: 47.9959, longitude: 7.85222, accuracyMeters: 2000 };
+  return { getCoarsePosition: jest.fn(async () => position) };
 }

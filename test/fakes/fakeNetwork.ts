@@ -1,6 +1,4 @@
-import { createSightingsApi } from '../../src/data/sightings/createSightingsApi';
-
-function createFakeConnectivity() {
+export function createFakeConnectivity() {
   const listeners = [];
   const connectivity = {
     isOnline: true,
@@ -17,8 +15,8 @@ function createFakeConnectivity() {
   return connectivity;
 }
 
-/** The real client on the server's real routes. Mock `server.fetch` to change a response. */
-export function createFakeSightingServices({ clock }) {
+/** The server's real routes, in memory. Mock `server.fetch` to change a response. */
+export function createFakeServer(clock) {
   let apiPromise;
   async function getApi() {
     // Fastify loads only in the tests that send a request.
@@ -33,10 +31,5 @@ export function createFakeSightingServices({ clock }) {
         .filter(([, options]) => options.method === 'POST')
         .map(([, options]) => JSON.parse(options.body)),
   };
-  return {
-    server,
-    sightingsApi: createSightingsApi('https://api.test', server.fetch),
-    connectivity: createFakeConnectivity(),
-    basemap: { prepareFiles: jest.fn(async () => 'file:///map') },
-  };
+  return server;
 }

@@ -21,7 +21,7 @@ function getViewport(camera) {
 }
 
 /** Fire `mapPress` with a position, `idle` with town features, or `pan` with a camera. */
-function FakeMapView({ camera, overlay, onViewportChange, onIdle, onPress }) {
+export function FakeMapView({ camera, overlay, onViewportChange, onIdle, onPress }) {
   useEffect(() => onViewportChange(getViewport(camera)), [camera, onViewportChange]);
   return (
     <View
@@ -33,8 +33,4 @@ function FakeMapView({ camera, overlay, onViewportChange, onIdle, onPress }) {
       onPan={(pannedCamera) => onViewportChange(getViewport(pannedCamera))}
     />
   );
-}
-
-export function createFakeMapViews() {
-  return { MapView: FakeMapView };
 }

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 /** `camera.scene` is the RgbImage that a capture returns. `camera.problem` fails the next start. */
-export function createFakeCameraViews() {
+export function createFakeCamera() {
   const camera = {
     scene: undefined,
     problem: undefined,

@@ -1,8 +1,0 @@
-export function createFakeSummaryServices() {
-  return {
-    sharing: {
-      openShareSheet: jest.fn(async () => {}),
-      removeTemporaryFiles: jest.fn(async () => {}),
-    },
-  };
-}
