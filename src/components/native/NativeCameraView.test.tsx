@@ -1,4 +1,4 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 import { STILL_SIZE } from '../../data/identification/camera/guideCrop';
@@ -6,6 +6,7 @@ import { NativeCameraView } from './NativeCameraView';
 
 const mockResize = jest.fn();
 let mockDevices;
+let mockDevicesListener;
 
 // The device selection is the library's own. Only the parts that need a phone are replaced.
 jest.mock('react-native-vision-camera', () => {
@@ -14,8 +15,14 @@ jest.mock('react-native-vision-camera', () => {
     'react-native-vision-camera/src/devices/getCameraDevice',
   );
   return {
-    Camera: (props) => <View testID="camera" {...props} />,
-    useCameraDevice: (position, filter) => getCameraDevice(mockDevices, position, filter),
+    Camera: Object.assign((props) => <View testID="camera" {...props} />, {
+      getAvailableCameraDevices: () => mockDevices,
+      addCameraDevicesChangedListener(listener) {
+        mockDevicesListener = listener;
+        return { remove() {} };
+      },
+    }),
+    getCameraDevice,
     useCameraFormat: () => undefined,
     useFrameProcessor: (processFrame) => processFrame,
   };
@@ -51,7 +58,10 @@ beforeEach(() => {
   mockDevices = [mainLens, dualLens];
   mockResize.mockReset().mockReturnValue(pixels);
 });
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 test('selects the multi-lens camera, which focuses close', () => {
   renderCamera();
@@ -69,12 +79,28 @@ test.each([
 });
 
 test('reports a phone without a back camera', () => {
+  jest.useFakeTimers();
   mockDevices = [];
   const onUnavailable = jest.fn();
 
   renderCamera({ onUnavailable });
+  jest.runAllTimers();
 
   expect(onUnavailable).toHaveBeenCalledWith('noCamera');
+});
+
+test('uses a camera that is listed after the first render', () => {
+  jest.useFakeTimers();
+  mockDevices = [];
+  const onUnavailable = jest.fn();
+  renderCamera({ onUnavailable });
+
+  mockDevices = [mainLens];
+  act(() => mockDevicesListener());
+  jest.runAllTimers();
+
+  expect(getCameraProps().device).toBe(mainLens);
+  expect(onUnavailable).not.toHaveBeenCalled();
 });
 
 test.each([
@@ -128,7 +154,6 @@ test('rejects the capture when no frame arrives', async () => {
   const capture = renderCamera().captureStill(layout);
 
   jest.runAllTimers();
-  jest.useRealTimers();
 
   await expect(capture).rejects.toThrow('No frame');
 });

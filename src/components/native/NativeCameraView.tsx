@@ -1,9 +1,17 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useSyncExternalStore,
+  type ReactElement,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import {
   Camera,
-  useCameraDevice,
+  getCameraDevice,
   useCameraFormat,
+  type CameraDevice,
   type CameraRuntimeError,
   type DeviceFilter,
   type FormatFilter,
@@ -24,6 +32,20 @@ const FORMAT_FILTERS: FormatFilter[] = [
 /** Android retries after this error by itself. The code is missing from the library's types. */
 const RECOVERABLE_ERROR_CODE: string = 'session/recoverable-error';
 
+/** On Android the device list is empty until CameraX has initialized. */
+const DEVICE_TIMEOUT_MS = 5000;
+
+function subscribeToDevices(onChange: () => void): () => void {
+  const subscription = Camera.addCameraDevicesChangedListener(onChange);
+  return () => subscription.remove();
+}
+
+/** The library's `useCameraDevice` misses a list that arrives between its render and its effect. */
+function useBackCamera(): CameraDevice | undefined {
+  const devices = useSyncExternalStore(subscribeToDevices, Camera.getAvailableCameraDevices);
+  return useMemo(() => getCameraDevice(devices, 'back', MULTI_LENS_FILTER), [devices]);
+}
+
 export function NativeCameraView({
   ref,
   isActive,
@@ -33,7 +55,7 @@ export function NativeCameraView({
   onReady,
   onUnavailable,
 }: CameraViewProps): ReactElement | null {
-  const device = useCameraDevice('back', MULTI_LENS_FILTER);
+  const device = useBackCamera();
   const format = useCameraFormat(device, FORMAT_FILTERS);
   const camera = useRef<Camera>(null);
   const { frameProcessor, captureStill } = useStillCapture();
@@ -47,7 +69,9 @@ export function NativeCameraView({
   }));
 
   useEffect(() => {
-    if (!device) onUnavailable('noCamera');
+    if (device) return;
+    const timeout = setTimeout(() => onUnavailable('noCamera'), DEVICE_TIMEOUT_MS);
+    return () => clearTimeout(timeout);
   }, [device, onUnavailable]);
 
   function handleError(error: CameraRuntimeError): void {
