@@ -6,7 +6,11 @@ import {
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+} from 'react-native-image-picker';
 import type { PhotoPicker } from '../photos/photoServices';
 
 /** Android returns the original file when it fails to scale it down. */
@@ -24,6 +28,15 @@ async function deleteTemporaryFiles(): Promise<void> {
   await Promise.all(copies.map(({ path }) => unlink(path)));
 }
 
+async function readPickedImage({ assets, errorCode }: ImagePickerResponse): Promise<string> {
+  const { uri, fileSize = 0 } = assets?.[0] ?? {};
+  if (!uri) throw new Error(`The picker failed with errorCode ${errorCode}.`);
+  if (fileSize > MAX_FILE_BYTES) {
+    throw new Error(`fileSize ${fileSize} exceeds the limit of ${MAX_FILE_BYTES}.`);
+  }
+  return readFile(decodeURI(uri.replace(/^file:\/\//, '')), 'base64');
+}
+
 export const nativePhotoPicker: PhotoPicker = {
   async pickImage(source, maxSide) {
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
@@ -34,15 +47,12 @@ export const nativePhotoPicker: PhotoPicker = {
       quality: 0.8,
     });
     if (response.didCancel) return null;
-    const { uri, fileSize = 0 } = response.assets?.[0] ?? {};
-    if (!uri) throw new Error(`The picker failed with errorCode ${response.errorCode}.`);
-    const path = decodeURI(uri.replace(/^file:\/\//, ''));
     try {
-      if (fileSize > MAX_FILE_BYTES) throw new Error(`fileSize ${fileSize} exceeds the limit.`);
-      return await readFile(path, 'base64');
+      return await readPickedImage(response);
     } finally {
-      // A copy that cannot be deleted now is deleted at the next launch.
-      await Promise.allSettled([unlink(path)]);
+      // On Android the picker also leaves a copy of the original, with its metadata, that the
+      // response does not name. A copy that cannot be deleted now is deleted at the next launch.
+      await Promise.allSettled([deleteTemporaryFiles()]);
     }
   },
   deleteTemporaryFiles,
