@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { DateTimePickerProps } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import { applyPickedFields, toLocalDate } from '../../data/dates/wallClock';
 import { selectUses24HourClock } from '../../data/device/deviceSlice';
+import { spacing } from '../../data/theme/layout';
 import { useAppSelector } from '../../hooks/useStore';
 
 export function NativeDateTimePicker({
@@ -18,6 +20,7 @@ export function NativeDateTimePicker({
 }: DateTimePickerProps): ReactElement {
   const { t, i18n } = useTranslation();
   const { colors, isDark } = useTheme();
+  const insets = useSafeAreaInsets();
   const uses24HourClock = useAppSelector(selectUses24HourClock);
   return (
     <DateTimePickerModal
@@ -30,6 +33,8 @@ export function NativeDateTimePicker({
       is24Hour={uses24HourClock}
       isDarkModeEnabled={isDark}
       buttonTextColorIOS={colors.primary}
+      // The library infers the bottom inset from a list of screen heights that lacks newer iPhones.
+      modalStyleIOS={{ marginBottom: Math.max(insets.bottom, spacing.md) }}
       confirmTextIOS={t('actions.done')}
       cancelTextIOS={t('actions.cancel')}
       onConfirm={(picked) => onConfirm(applyPickedFields(value, picked, mode))}
