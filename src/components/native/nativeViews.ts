@@ -1,11 +1,11 @@
-import { nativeCameraViews } from './nativeCameraViews';
+import { NativeCameraView } from './NativeCameraView';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
-import { nativeMapViews } from './nativeMapViews';
+import { NativeMapView } from './NativeMapView';
 import { NativeStackView } from './NativeStackView';
 
 export const nativeViews = {
-  StackView: NativeStackView,
+  CameraView: NativeCameraView,
   DateTimePicker: NativeDateTimePicker,
-  ...nativeCameraViews,
-  ...nativeMapViews,
+  MapView: NativeMapView,
+  StackView: NativeStackView,
 };

@@ -1,4 +1,5 @@
 import { Duration } from 'luxon';
+import type { EventSubscription } from 'react-native';
 import type { EntitlementKind } from '../entitlement/entitlement';
 import type { Entitlements, Product, ProductKind, StoreAccount } from '../entitlement/entitlements';
 import type { Spec, StorePurchase } from './specs/NativeStoreBilling';
@@ -33,6 +34,8 @@ function rejectOnTimeout<Result>(request: Promise<Result>): Promise<Result> {
 
 /** Implements `Entitlements` on the native module, which reports facts and decides nothing. */
 export function createStoreEntitlements(billing: Spec): Entitlements {
+  let updateSubscription: EventSubscription | undefined;
+
   async function listProducts(): Promise<Product[]> {
     const storeProducts = await rejectOnTimeout(
       billing.listProducts(PRODUCT_IDS.monthly, PRODUCT_IDS.lifetime),
@@ -84,7 +87,8 @@ export function createStoreEntitlements(billing: Spec): Entitlements {
     },
     openSubscriptionManagement: () => billing.openSubscriptionManagement(PRODUCT_IDS.monthly),
     addUpdateListener(listener) {
-      billing.onPurchaseUpdated(listener);
+      updateSubscription?.remove();
+      updateSubscription = billing.onPurchaseUpdated(listener);
     },
   };
 }

@@ -1,7 +1,6 @@
 import { CachesDirectoryPath, copyFileRes, unlink } from '@dr.pogodin/react-native-fs';
 import { Image } from 'react-native';
 import { loadTensorflowModel, type TensorflowModel } from 'react-native-fast-tflite';
-import type { IdentificationServices } from '../identification/identificationServices';
 import { MODEL_INPUT_SIZE, type RunModel } from '../identification/pipeline/model';
 import { CHANNEL_COUNT } from '../identification/pipeline/rgbImage';
 
@@ -17,7 +16,7 @@ async function loadBundledModel(): Promise<TensorflowModel> {
   return loadTensorflowModel({ url: `file://${copyPath}` }, []).finally(() => unlink(copyPath));
 }
 
-async function loadModel(): Promise<RunModel> {
+export async function loadTfliteModel(): Promise<RunModel> {
   const model = await loadBundledModel();
   return async (input) => {
     // fast-tflite ignores an input of the wrong size, and classifies the previous one again.
@@ -28,8 +27,4 @@ async function loadModel(): Promise<RunModel> {
     // The next inference overwrites `output`.
     return new Float32Array(output!).slice();
   };
-}
-
-export function createNativeIdentificationServices(): IdentificationServices {
-  return { classifier: { loadModel } };
 }
