@@ -13,7 +13,6 @@ import { createAppStore } from './data/store';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
 import { useAppSelector } from './hooks/useStore';
 import { AppNavigator } from './Navigation/AppNavigator';
-import { FirstLaunchGate } from './Navigation/FirstLaunchGate';
 import { CrashScreen } from './screens/CrashScreen';
 
 /** Shows the launch screen's colour until the settings and the language are loaded. */
@@ -29,9 +28,7 @@ function AppContent(): ReactElement {
           key={restartCount}
           fallback={<CrashScreen onRestart={() => setRestartCount(restartCount + 1)} />}
         >
-          <FirstLaunchGate>
-            <AppNavigator />
-          </FirstLaunchGate>
+          <AppNavigator />
         </ErrorBoundary>
       )}
     </View>

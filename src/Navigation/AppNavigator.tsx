@@ -4,19 +4,31 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import { useHasAcceptedDisclaimer } from '../hooks/useHasAcceptedDisclaimer';
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { tabs } from './tabs';
-import { screens, TabStack } from './TabStack';
+import { TabStack } from './TabStack';
 import { useReminderNavigation } from './useReminderNavigation';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
+/** Counts the returns to the first-launch state, which "Delete everything" causes. */
+function useResetCount(): number {
+  const hasAccepted = useHasAcceptedDisclaimer();
+  const [previous, setPrevious] = useState({ hasAccepted, resetCount: 0 });
+  if (previous.hasAccepted !== hasAccepted) {
+    setPrevious({ hasAccepted, resetCount: previous.resetCount + (hasAccepted ? 0 : 1) });
+  }
+  return previous.resetCount;
+}
+
 export function AppNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const navigation = useNavigationContainerRef<TabRoutes>();
+  const resetCount = useResetCount();
   useReminderNavigation(navigation);
 
   const navigationTheme = useMemo(
@@ -30,6 +42,7 @@ export function AppNavigator(): ReactElement {
 
   return (
     <NavigationContainer
+      key={resetCount}
       ref={navigation}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
@@ -40,7 +53,7 @@ export function AppNavigator(): ReactElement {
       >
         {tabs.map(({ rootName }) => (
           <Tabs.Screen key={rootName} name={`${rootName}Tab`}>
-            {() => (screens[rootName] ? <TabStack rootName={rootName} /> : null)}
+            {() => <TabStack rootName={rootName} />}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { selectSettings } from '../data/settings/settingsSlice';
-import { useAppSelector } from '../hooks/useStore';
+import { useHasAcceptedDisclaimer } from '../hooks/useHasAcceptedDisclaimer';
 import { WelcomeScreen } from '../screens/paywall/WelcomeScreen';
 
+/** Shows the welcome screen in place of a premium screen. First aid is outside this gate. */
 export function FirstLaunchGate({ children }: { children: ReactNode }): ReactNode {
-  const hasAccepted = useAppSelector((state) => selectSettings(state).hasAcceptedDisclaimer);
-  return hasAccepted ? children : <WelcomeScreen />;
+  return useHasAcceptedDisclaimer() ? children : <WelcomeScreen />;
 }

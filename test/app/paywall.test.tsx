@@ -33,6 +33,30 @@ describe('first launch', () => {
     expect(isPaywallVisible()).toBe(true);
   });
 
+  test('opens the removal steps with one press, before the disclaimer is accepted', async () => {
+    await renderApp(await createTestServices({ scenario: null }));
+
+    await press('Remove a tick');
+
+    expect(screen.getByText('Grip it at the skin')).toBeOnTheScreen();
+  });
+
+  test('asks for acceptance before the removal guide leads to a purchase', async () => {
+    await renderApp(await createTestServices({ scenario: null }));
+    await press('Remove a tick');
+
+    await press('Log this bite');
+
+    expect(screen.getByRole('button', { name: 'I understand' })).toBeOnTheScreen();
+    expect(isPaywallVisible()).toBe(false);
+  });
+
+  test('has no tabs until the disclaimer is accepted', async () => {
+    await renderApp(await createTestServices({ scenario: null }));
+
+    expect(screen.queryAllByRole('tab')).toEqual([]);
+  });
+
   test('asks for acceptance only once', async () => {
     const services = await createTestServices({ scenario: null });
     await renderApp(services);

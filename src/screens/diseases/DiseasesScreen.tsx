@@ -7,10 +7,19 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { LargeTitle } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
+import { TickThumbnail } from '../../components/TickThumbnail';
 import { DISEASE_IDS, type DiseaseId } from '../../data/content/diseaseIds';
+import { DISEASES } from '../../data/content/diseases';
+import { SPECIES_GENERA } from '../../data/content/species';
 import { useRegion } from '../../hooks/useRegion';
 import type { ScreenProps } from '../../Navigation/routes';
-import { VectorPicture } from './VectorPicture';
+
+/** The tick that most often spreads the disease. Without a `vectorId` it is a soft tick. */
+function VectorThumbnail({ diseaseId }: { diseaseId: DiseaseId }): ReactElement {
+  const { vectorId } = DISEASES[diseaseId];
+  const genus = vectorId ? SPECIES_GENERA[vectorId] : 'Ornithodoros';
+  return <TickThumbnail genus={genus} speciesId={vectorId ?? undefined} size={50} />;
+}
 
 export function DiseasesScreen({ navigation }: ScreenProps<'Diseases'>): ReactElement {
   const { t } = useTranslation(['guide', 'diseases']);
@@ -24,7 +33,7 @@ export function DiseasesScreen({ navigation }: ScreenProps<'Diseases'>): ReactEl
         {diseaseIds.map((diseaseId) => (
           <ListRow
             key={diseaseId}
-            leading={<VectorPicture diseaseId={diseaseId} />}
+            leading={<VectorThumbnail diseaseId={diseaseId} />}
             title={t(`diseases:${diseaseId}.name`)}
             subtitle={t(`diseases:${diseaseId}.summary`)}
             onPress={() => navigation.navigate('DiseaseDetail', { diseaseId })}

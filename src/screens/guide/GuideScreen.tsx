@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { Card } from '../../components/Card';
+import { Deferred } from '../../components/Deferred';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
-import { LightStatusBar } from '../../components/LightStatusBar';
+import { HeroScreen } from '../../components/HeroScreen';
 import { ListRow } from '../../components/ListRow';
 import { screenStyles } from '../../components/Screen';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
-import { useTheme } from '../../context/ThemeContext';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useRegion } from '../../hooks/useRegion';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../Navigation/routes';
 import { ActivityCard } from './ActivityCard';
-import { GuideHero } from './GuideHero';
+import { ActivityHeadline } from './ActivityHeadline';
+import { GuideToolbar } from './GuideToolbar';
 import { HealthServiceLinks } from './HealthServiceLinks';
 import { LocationNotice } from './LocationNotice';
 import { Precautions } from './Precautions';
@@ -22,43 +22,44 @@ import { RegionDiseases } from './RegionDiseases';
 import { RiskAreas } from './RiskAreas';
 import { SpeciesCarousel } from './SpeciesCarousel';
 
+const HERO_HEIGHT = 260;
+
 export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement {
   const { t } = useTranslation('guide');
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
   const region = useRegion();
   const monthIndex = Number(useAppSelector(selectToday).slice(5, 7)) - 1;
   const openRegionPicker = (): void => navigation.navigate('RegionPicker');
 
   return (
-    // The hero's colour shows behind the status bar, and above the content when it bounces.
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.hero }]}>
-      <LightStatusBar />
-      <View style={[styles.lowerHalf, { backgroundColor: colors.background }]} />
-      <ScrollView contentContainerStyle={{ backgroundColor: colors.background }}>
-        <GuideHero
-          region={region}
-          monthIndex={monthIndex}
+    <HeroScreen
+      heroHeight={HERO_HEIGHT}
+      toolbar={
+        <GuideToolbar
+          regionName={region.name}
           onOpenRegionPicker={openRegionPicker}
           onOpenSettings={() => navigation.navigate('Settings')}
         />
-        <View style={screenStyles.content}>
-          <UnreadableDataNotice />
-          <LocationNotice onOpenRegionPicker={openRegionPicker} />
-          {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
-          <Card isFlush>
-            <ListRow
-              icon="medical-bag"
-              title={t('home.foundTick')}
-              subtitle={t('home.foundTickHint')}
-              onPress={() => navigation.navigate('RemovalGuide')}
-            />
-          </Card>
-          <SpeciesCarousel
-            key={region.id}
-            region={region}
-            onOpen={(speciesId) => navigation.navigate('SpeciesDetail', { speciesId })}
+      }
+      headline={<ActivityHeadline level={region.activity?.[monthIndex]} monthIndex={monthIndex} />}
+    >
+      <View style={screenStyles.content}>
+        <UnreadableDataNotice />
+        <LocationNotice onOpenRegionPicker={openRegionPicker} />
+        {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
+        <Card isFlush>
+          <ListRow
+            icon="medical-bag"
+            title={t('home.foundTick')}
+            subtitle={t('home.foundTickHint')}
+            onPress={() => navigation.navigate('RemovalGuide')}
           />
+        </Card>
+        <SpeciesCarousel
+          key={region.id}
+          region={region}
+          onOpen={(speciesId) => navigation.navigate('SpeciesDetail', { speciesId })}
+        />
+        <Deferred>
           <RegionDiseases
             region={region}
             onOpen={(diseaseId) => navigation.navigate('DiseaseDetail', { diseaseId })}
@@ -67,13 +68,8 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
           <RiskAreas region={region} />
           <Precautions region={region} />
           <HealthServiceLinks region={region} />
-        </View>
-      </ScrollView>
-    </View>
+        </Deferred>
+      </View>
+    </HeroScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  lowerHalf: { position: 'absolute', top: '50%', right: 0, bottom: 0, left: 0 },
-});

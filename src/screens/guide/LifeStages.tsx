@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 72,
     marginBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
     overflow: 'hidden',
   },

@@ -32,7 +32,11 @@ function SpeciesCard({ species, width, onPress }: SpeciesCardProps): ReactElemen
           <TickIllustration genus={species.genus} speciesId={species.id} size={112} />
         </View>
         <View style={styles.names}>
-          <Text variant="calloutStrong" isItalic={!hasCommonName}>
+          <Text
+            variant="calloutStrong"
+            isItalic={!hasCommonName}
+            availableWidth={width - spacing.lg}
+          >
             {species.name}
           </Text>
           {hasCommonName && (
@@ -93,5 +97,5 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   card: { flexGrow: 1 },
   picture: { alignItems: 'center', paddingVertical: spacing.xs },
-  names: { padding: spacing.md },
+  names: { paddingLeft: spacing.md, paddingRight: spacing.xs, paddingVertical: spacing.md },
 });

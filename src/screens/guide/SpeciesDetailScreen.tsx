@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Footnote } from '../../components/Footnote';
 import { TickIllustration } from '../../components/illustrations/TickIllustration';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -13,9 +11,8 @@ import { useTheme } from '../../context/ThemeContext';
 import { radius, spacing } from '../../data/theme/layout';
 import { useContentPack } from '../../hooks/useContentPack';
 import type { ScreenProps } from '../../Navigation/routes';
+import { FieldMarks } from './FieldMarks';
 import { LifeStages } from './LifeStages';
-
-const FIELD_MARKS = ['shield', 'mouthparts', 'rearEdge', 'legs'] as const;
 
 export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): ReactElement {
   const { t } = useTranslation('guide');
@@ -46,11 +43,7 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
       <Text style={styles.names}>{species.notes}</Text>
 
       <SectionHeading title={t('species.fieldMarks')} />
-      <ListGroup>
-        {FIELD_MARKS.map((mark) => (
-          <ListRow key={mark} title={t(`species.${mark}`)} subtitle={species.fieldMarks[mark]} />
-        ))}
-      </ListGroup>
+      <FieldMarks species={species} />
       <Footnote text={t('species.fieldMarksNote')} />
 
       <SectionHeading title={t('species.lifeStages')} />

@@ -3,24 +3,28 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { LightStatusBar } from '../../components/LightStatusBar';
+import { HeroIconButton } from '../../components/HeroButton';
 import type { StoreTransaction } from '../../hooks/premium/useStoreTransaction';
 import type { AppNavigation } from '../../Navigation/routes';
 import { BenefitList } from './BenefitList';
 import { FirstAidLinks } from './FirstAidLinks';
-import { HeroLayout } from './HeroLayout';
-import { PaywallToolbar } from './PaywallToolbar';
+import { GateLayout } from './GateLayout';
 import { PurchaseSection } from './PurchaseSection';
 import { RunningWatches } from './RunningWatches';
 
-const HERO_HEIGHT = 200;
-
 export function PaywallScreen({ transaction }: { transaction: StoreTransaction }): ReactElement {
-  const { t } = useTranslation('paywall');
+  const { t } = useTranslation(['paywall', 'settings']);
   const navigation = useNavigation<AppNavigation>();
   return (
-    <HeroLayout heroHeight={HERO_HEIGHT} toolbar={<PaywallToolbar />}>
-      <LightStatusBar />
+    <GateLayout
+      action={
+        <HeroIconButton
+          icon="cog-outline"
+          label={t('settings:title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      }
+    >
       <RunningWatches />
       <BenefitList />
       <PurchaseSection transaction={transaction} />
@@ -46,7 +50,7 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
         />
       </View>
       <FirstAidLinks />
-    </HeroLayout>
+    </GateLayout>
   );
 }
 

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import {
   RemovalIllustration,
   type RemovalScene,
 } from '../../components/illustrations/RemovalIllustration';
 import { ListGroup } from '../../components/ListGroup';
+import { PictureRow } from '../../components/PictureRow';
 import { Text } from '../../components/Text';
-import { useTheme } from '../../context/ThemeContext';
 import type { RemovalGuide } from '../../data/content/contentPack';
 import type { AvoidId } from '../../data/content/removal';
-import { spacing } from '../../data/theme/layout';
 
 const SCENES: Record<AvoidId, RemovalScene> = {
   tweezers: 'noTweezers',
@@ -19,21 +17,13 @@ const SCENES: Record<AvoidId, RemovalScene> = {
 };
 
 export function AvoidList({ avoid }: Pick<RemovalGuide, 'avoid'>): ReactElement {
-  const { isLargeText } = useTheme();
   return (
     <ListGroup>
       {avoid.map(({ id, text }) => (
-        <View key={id} style={[styles.item, !isLargeText && styles.row]}>
-          <RemovalIllustration step={SCENES[id]} width={104} />
-          <Text style={styles.text}>{text}</Text>
-        </View>
+        <PictureRow key={id} picture={<RemovalIllustration step={SCENES[id]} width={104} />}>
+          <Text>{text}</Text>
+        </PictureRow>
       ))}
     </ListGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  item: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md + 2 },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flexShrink: 1 },
-});
