@@ -1,4 +1,4 @@
-import type { SharedContent, SharedPhoto, Sharing } from '../../src/data/summary/summaryServices';
+import type { SharedContent, SharedPhoto, Sharing } from '../../src/data/summary/sharing';
 
 async function readPhoto({ uri, fileName }: SharedPhoto): Promise<File> {
   const blob = await (await fetch(uri)).blob();

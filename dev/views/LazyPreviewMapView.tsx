@@ -1,5 +1,5 @@
 import { lazy, Suspense, type ReactElement } from 'react';
-import type { MapViewProps } from '../../src/context/mapViews';
+import type { MapViewProps } from '../../src/context/mapView';
 
 const PreviewMapView = lazy(async () => ({
   default: (await import('./PreviewMapView')).PreviewMapView,

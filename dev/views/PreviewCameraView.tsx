@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
-import type { CameraViewProps } from '../../src/context/cameraViews';
+import type { CameraViewProps } from '../../src/context/cameraView';
 import {
   getGuideCrop,
   STILL_SIZE,

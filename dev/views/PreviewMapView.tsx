@@ -8,7 +8,7 @@ import 'maplibre-gl/dist/maplibre-gl.css';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import { FileSource, PMTiles, Protocol } from 'pmtiles';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
-import type { MapViewProps } from '../../src/context/mapViews';
+import type { MapViewProps } from '../../src/context/mapView';
 import { MAX_ZOOM, MIN_ZOOM, TOWN_LAYER_ID } from '../../src/data/sightings/map/basemapStyle';
 import { OVERLAY_SOURCE_ID } from '../../src/data/sightings/map/overlay';
 import { BASEMAP_DIRECTORY_URL, BASEMAP_PROTOCOL, basemapFiles } from '../services/previewBasemap';

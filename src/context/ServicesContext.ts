@@ -1,8 +1,8 @@
 import type { DateTime } from 'luxon';
 import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
 import type { DataServices } from '../data/services';
-import type { CameraViewProps } from './cameraViews';
-import type { MapViewProps } from './mapViews';
+import type { CameraViewProps } from './cameraView';
+import type { MapViewProps } from './mapView';
 
 export interface StackViewProps {
   /** From the bottom of the stack to the top. */

@@ -1,10 +1,10 @@
 import type { DateTime } from 'luxon';
 import type { Entitlements } from './entitlement/entitlements';
-import type { Classifier } from './identification/identificationServices';
+import type { Classifier } from './identification/classifier';
 import type { PhotoPicker, PhotoStorage } from './photos/photoServices';
 import type { Reminders } from './reminders/reminders';
 import type { Basemap, Connectivity, SightingsApi } from './sightings/sightingServices';
-import type { Sharing } from './summary/summaryServices';
+import type { Sharing } from './summary/sharing';
 
 export interface Clock {
   /** Returns the current time in the device's current time zone. */

@@ -9,7 +9,7 @@ import {
   toMicrodegrees,
 } from '../../src/data/sightings/contract/grid';
 import { formatCellsQuery } from '../../src/data/sightings/contract/schemas';
-import { getViewportQuery } from '../../src/data/sightings/contract/viewportQuery';
+import { countCells, getViewportQuery } from '../../src/data/sightings/contract/viewportQuery';
 import { createTestApi } from './support/api';
 
 const random = createRandom(1);
@@ -26,13 +26,6 @@ function createSquareViewport() {
     north: Math.min(latitude + height, 85),
     east: longitude + width,
   };
-}
-
-function countCells({ bbox, gridLevel }) {
-  return getCellRanges(bbox, gridLevel).reduce(
-    (sum, range) => sum + range.maxLonIndex - range.minLonIndex + 1,
-    0,
-  );
 }
 
 function createRandomTotals(cellIndex, gridLevel) {
@@ -61,7 +54,9 @@ for (const gridLevel of GRID_LEVELS) {
   test(`the largest query at gridLevel ${gridLevel} fits 50 kB with reports in every cell`, async (context) => {
     const largestQuery = queries
       .filter((query) => query.gridLevel === gridLevel)
-      .reduce((largest, query) => (countCells(query) > countCells(largest) ? query : largest));
+      .reduce((largest, query) =>
+        countCells(query.bbox, gridLevel) > countCells(largest.bbox, gridLevel) ? query : largest,
+      );
     const api = await createTestApi(context);
     context.mock.method(api.store, 'findCellTotals', fillEveryCell);
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CameraProblem } from '../../context/cameraViews';
+import type { CameraProblem } from '../../context/cameraView';
 import type { Analyser } from '../../hooks/identify/useAnalyser';
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';

@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { CameraCapabilities, CameraHandle, CameraProblem } from '../../context/cameraViews';
+import type { CameraCapabilities, CameraHandle, CameraProblem } from '../../context/cameraView';
 import { useServices } from '../../context/ServicesContext';
 import { useTheme } from '../../context/ThemeContext';
 import type { GuideLayout } from '../../data/identification/camera/guideCrop';

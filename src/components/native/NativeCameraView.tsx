@@ -16,7 +16,7 @@ import {
   type DeviceFilter,
   type FormatFilter,
 } from 'react-native-vision-camera';
-import type { CameraViewProps } from '../../context/cameraViews';
+import type { CameraViewProps } from '../../context/cameraView';
 import { useStillCapture } from './useStillCapture';
 
 /** A multi-lens device switches to its ultra-wide lens when the main lens cannot focus so close. */

@@ -8,7 +8,7 @@ import {
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import type { MapViewProps } from '../../context/mapViews';
+import type { MapViewProps } from '../../context/mapView';
 import { MAX_ZOOM, MIN_ZOOM, TOWN_LAYER_ID } from '../../data/sightings/map/basemapStyle';
 import type { MapViewport } from '../../data/sightings/map/geometry';
 import { OVERLAY_SOURCE_ID } from '../../data/sightings/map/overlay';

@@ -6,7 +6,7 @@ import {
 } from 'react-native-vision-camera';
 import { useRunOnJS, useSharedValue } from 'react-native-worklets-core';
 import { useResizePlugin } from 'vision-camera-resize-plugin';
-import type { CameraHandle } from '../../context/cameraViews';
+import type { CameraHandle } from '../../context/cameraView';
 import {
   getGuideCrop,
   STILL_SIZE,

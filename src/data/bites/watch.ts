@@ -45,7 +45,7 @@ export function isInWatch(bite: DatedBite, date: CalendarDate): boolean {
   return day >= 1 && day <= WATCH_DAY_COUNT;
 }
 
-export function hasWatchElapsed(bite: DatedBite, today: CalendarDate): boolean {
+function hasWatchElapsed(bite: DatedBite, today: CalendarDate): boolean {
   return getDayNumber(bite, today) > WATCH_DAY_COUNT;
 }
 

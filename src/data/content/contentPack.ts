@@ -82,14 +82,23 @@ export function assembleContentPack(t: TFunction<'guide'>, locale: string): Cont
     Object.entries(FIGURES).map(([name, figure]) => [name, formatFigure(figure)]),
   );
 
+  const proseCache = new Map<string, unknown>();
+
   /** Returns a top-level entry of a prose file, with its figures filled in. */
   function readProse<Namespace extends keyof Prose, Key extends keyof Prose[Namespace]>(
     ns: Namespace,
     key: Key,
   ): Prose[Namespace][Key] {
-    // i18next's own types cannot resolve a generic key.
-    const translate = t as unknown as (key: Key, options: object) => Prose[Namespace][Key];
-    return translate(key, { ns, returnObjects: true, replace: formattedFigures });
+    const cacheKey = `${ns}:${String(key)}`;
+    if (!proseCache.has(cacheKey)) {
+      // i18next's own types cannot resolve a generic key.
+      const translate = t as unknown as (key: Key, options: object) => unknown;
+      proseCache.set(
+        cacheKey,
+        translate(key, { ns, returnObjects: true, replace: formattedFigures }),
+      );
+    }
+    return proseCache.get(cacheKey) as Prose[Namespace][Key];
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { DateTime } from 'luxon';
 import { z } from 'zod';
 
-export const OFFLINE_GRACE_DAYS = 7;
+const OFFLINE_GRACE_DAYS = 7;
 const OFFLINE_GRACE_MILLISECONDS = OFFLINE_GRACE_DAYS * 24 * 60 * 60 * 1000;
 
 export const entitlementSchema = z.object({

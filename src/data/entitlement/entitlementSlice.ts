@@ -46,7 +46,6 @@ export const entitlementSlice = createSlice({
   },
   selectors: {
     selectAccess: (state) => state.access,
-    selectIsEntitled: (state) => state.access === 'granted',
     selectEntitlementKind: (state) => state.cached?.kind ?? 'none',
     /** A subscription was active at the last check, which is older than the grace period. */
     selectIsCheckOverdue: (state) => state.access === 'denied' && state.cached?.active === true,
@@ -62,6 +61,5 @@ export const {
   selectEntitlementKind,
   selectHasPendingPurchase,
   selectIsCheckOverdue,
-  selectIsEntitled,
   selectProducts,
 } = entitlementSlice.selectors;

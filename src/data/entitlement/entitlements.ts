@@ -23,6 +23,9 @@ export interface Entitlements {
   restorePurchases(): Promise<StoreAccount | 'cancelled'>;
   getCurrentEntitlement(): Promise<StoreAccount>;
   openSubscriptionManagement(): Promise<void>;
-  /** Calls `listener` on a renewal, approval, refund or purchase outside the app. */
+  /**
+   * Calls `listener` on a renewal, approval, refund or purchase outside the app. Replaces the
+   * previous listener.
+   */
   addUpdateListener(listener: () => void): void;
 }

@@ -1,7 +1,7 @@
 import { CachesDirectoryPath, copyFile, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
 import { AppState } from 'react-native';
 import Share from 'react-native-share';
-import type { SharedContent, SharedPhoto, Sharing } from '../summary/summaryServices';
+import type { SharedContent, SharedPhoto, Sharing } from '../summary/sharing';
 
 /** The cache is the only private directory that react-native-share's Android provider exposes. */
 const SHARE_DIRECTORY = `${CachesDirectoryPath}/shared-summary`;

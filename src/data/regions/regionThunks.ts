@@ -21,7 +21,7 @@ function selectIsAutomatic(state: RootState): boolean {
 }
 
 /** Stores the position's country and region, and never the position itself. */
-function storePlace(canPrompt: boolean): AppThunk<Promise<LocationOutcome | null>> {
+function storeAutomaticRegion(canPrompt: boolean): AppThunk<Promise<LocationOutcome | null>> {
   return async (dispatch, getState, { services }) => {
     const canRequest =
       canPrompt || (await services.permissions.checkPermission('location')) === 'granted';
@@ -31,16 +31,16 @@ function storePlace(canPrompt: boolean): AppThunk<Promise<LocationOutcome | null
     if (result.status === 'denied') await dispatch(updateSettings(NO_POSITION));
     if (result.status !== 'found') return result.status;
 
-    const { findPlace } = await import('./findPlace');
-    const place = findPlace(result.position);
+    const { reverseGeocode } = await import('./reverseGeocode');
+    const geocoded = reverseGeocode(result.position);
     await dispatch(
       updateSettings({
-        lastAutoRegionId: place?.regionId ?? null,
-        lastAutoCountry: place?.country ?? null,
+        lastAutoRegionId: geocoded?.regionId ?? null,
+        lastAutoCountry: geocoded?.country ?? null,
         lastAutoTimeZone: selectTimeZone(getState()),
       }),
     );
-    return place?.regionId ? 'found' : 'uncovered';
+    return geocoded?.regionId ? 'found' : 'uncovered';
   };
 }
 
@@ -49,7 +49,9 @@ export function locateRegion({ canPrompt }: { canPrompt: boolean }): AppThunk<Pr
   return async (dispatch, getState) => {
     if (!selectIsAutomatic(getState()) || selectIsLocating(getState())) return;
     dispatch(locatingStarted());
-    const outcome = await dispatch(storePlace(canPrompt)).catch(() => 'unavailable' as const);
+    const outcome = await dispatch(storeAutomaticRegion(canPrompt)).catch(
+      () => 'unavailable' as const,
+    );
     dispatch(locatingFinished(outcome));
   };
 }

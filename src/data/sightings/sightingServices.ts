@@ -11,17 +11,11 @@ export interface SightingsApi {
 }
 
 export interface Connectivity {
-  /** Calls `listener` with the current state, and then on every change. */
+  /** Calls `listener` with the current state, and on every change. Replaces the previous listener. */
   subscribe(listener: (isOnline: boolean) => void): void;
 }
 
 export interface Basemap {
   /** Makes the files of assets/map readable by the map, and resolves to their directory's URL. */
   prepareFiles(): Promise<string>;
-}
-
-export interface SightingServices {
-  sightingsApi: SightingsApi;
-  connectivity: Connectivity;
-  basemap: Basemap;
 }

@@ -2,7 +2,7 @@ import type { Bite } from '../bites/bite';
 import type { DataServices } from '../services';
 import { createBiteSummary, type SummaryOptions } from './biteSummary';
 import { formatSummaryText } from './formatSummaryText';
-import type { SharedPhoto } from './summaryServices';
+import type { SharedPhoto } from './sharing';
 
 function keepPhotos(bite: Bite, fileNames: string[]): Bite {
   function filterPhoto<Owner extends Pick<Bite, 'photoFileName'>>(owner: Owner): Owner {

@@ -6,7 +6,7 @@ import {
 } from '../../components/identify/CameraUnavailable';
 import { LiveCamera } from '../../components/identify/LiveCamera';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
-import type { CameraProblem } from '../../context/cameraViews';
+import type { CameraProblem } from '../../context/cameraView';
 import { useAnalyser } from '../../hooks/identify/useAnalyser';
 import { useModel } from '../../hooks/identify/useModel';
 import { usePermission } from '../../hooks/usePermission';

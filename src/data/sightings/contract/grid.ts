@@ -50,6 +50,15 @@ export function getRowHeightMicrodegrees(gridLevel: GridLevel): number {
   return 10_000 * 4 ** gridLevel;
 }
 
+/** The ground length of a degree of longitude at `latitude`, in degrees of latitude. */
+export function getLongitudeScale(latitude: number): number {
+  return Math.cos((latitude * Math.PI) / 180);
+}
+
+export function getLongitudeSpan({ west, east }: BoundingBox): number {
+  return east >= west ? east - west : east - west + 360;
+}
+
 /** Floor division. Adding 0 converts -0 to 0. */
 function getIndex(offset: number, step: number): number {
   return Math.floor(offset / step) + 0;
@@ -77,7 +86,7 @@ function getRow(latIndex: number, gridLevel: GridLevel): GridRow {
     north: north / MICRODEGREES_PER_DEGREE,
     centreLatitude,
     // With the raw latitude in cos(), the centre's longitude would encode that latitude.
-    columnWidth: height / MICRODEGREES_PER_DEGREE / Math.cos((centreLatitude * Math.PI) / 180),
+    columnWidth: height / MICRODEGREES_PER_DEGREE / getLongitudeScale(centreLatitude),
   };
 }
 

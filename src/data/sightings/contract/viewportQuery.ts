@@ -2,6 +2,8 @@ import {
   GRID_LEVELS,
   MICRODEGREES_PER_DEGREE,
   getCellRanges,
+  getLongitudeScale,
+  getLongitudeSpan,
   getRowHeightMicrodegrees,
   wrapLongitude,
   type BoundingBox,
@@ -26,14 +28,6 @@ const WORLD_QUERY: CellsQuery = {
   bbox: { south: -90, west: -180, north: 90, east: 180 },
   gridLevel: 5,
 };
-
-function getLongitudeScale(latitude: number): number {
-  return Math.cos((latitude * Math.PI) / 180);
-}
-
-function getLongitudeSpan({ west, east }: BoundingBox): number {
-  return east >= west ? east - west : east - west + 360;
-}
 
 /** The longer side of `viewport`, in degrees of latitude. */
 function getViewportSize(viewport: BoundingBox): number {
@@ -60,7 +54,7 @@ function roundToBlocks(viewport: BoundingBox, blockHeight: number): BoundingBox 
   return { south, west, north, east };
 }
 
-function countCells(bbox: BoundingBox, gridLevel: GridLevel): number {
+export function countCells(bbox: BoundingBox, gridLevel: GridLevel): number {
   return getCellRanges(bbox, gridLevel).reduce(
     (sum, { minLonIndex, maxLonIndex }) => sum + maxLonIndex - minLonIndex + 1,
     0,

@@ -1,4 +1,10 @@
-import { wrapLongitude, type BoundingBox, type Coordinates } from '../contract/grid';
+import {
+  getLongitudeScale,
+  getLongitudeSpan,
+  wrapLongitude,
+  type BoundingBox,
+  type Coordinates,
+} from '../contract/grid';
 
 const METRES_PER_DEGREE = 111_320;
 /** MapLibre draws the world 512 points wide at zoom 0. */
@@ -34,10 +40,6 @@ export function getHeightMetres({ south, north }: BoundingBox): number {
   return (north - south) * METRES_PER_DEGREE;
 }
 
-function getLongitudeScale(latitude: number): number {
-  return Math.cos((latitude * Math.PI) / 180);
-}
-
 export function getMetresPerPoint({ centre, zoom }: Pick<MapViewport, 'centre' | 'zoom'>): number {
   const parallelMetres = 360 * METRES_PER_DEGREE * getLongitudeScale(centre.latitude);
   return parallelMetres / (WORLD_WIDTH_POINTS * 2 ** zoom);
@@ -67,8 +69,9 @@ export function findNearest<Item extends { position: Coordinates }>(
 }
 
 export function containsPosition(bounds: BoundingBox, position: Coordinates): boolean {
-  const { south, west, north, east } = bounds;
-  const width = east >= west ? east - west : east - west + 360;
+  const { south, west, north } = bounds;
   const offset = wrapLongitude(position.longitude - west - 180) + 180;
-  return position.latitude >= south && position.latitude <= north && offset <= width;
+  return (
+    position.latitude >= south && position.latitude <= north && offset <= getLongitudeSpan(bounds)
+  );
 }

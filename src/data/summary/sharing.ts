@@ -17,7 +17,3 @@ export interface Sharing {
   /** Removes the files of a share that was interrupted by the app's termination. */
   removeTemporaryFiles(): Promise<void>;
 }
-
-export interface SummaryServices {
-  sharing: Sharing;
-}

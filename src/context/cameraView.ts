@@ -1,4 +1,4 @@
-import type { ComponentType, Ref } from 'react';
+import type { Ref } from 'react';
 import type { GuideLayout } from '../data/identification/camera/guideCrop';
 import type { RgbImage } from '../data/identification/pipeline/rgbImage';
 
@@ -24,9 +24,4 @@ export interface CameraViewProps {
   zoomFactor: number;
   onReady(capabilities: CameraCapabilities): void;
   onUnavailable(problem: CameraProblem): void;
-}
-
-export interface CameraViews {
-  /** Fills its parent. It needs the camera permission. */
-  CameraView: ComponentType<CameraViewProps>;
 }

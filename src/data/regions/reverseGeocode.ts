@@ -3,7 +3,7 @@ import { findCountryRegion } from './countryRegions';
 import type { RegionId } from './regions';
 import { getUsRegionAt } from './usRegions';
 
-export interface Place {
+interface GeocodeResult {
   /** An ISO 3166-1 alpha-2 code, also of a country that the guide does not cover. */
   country: string;
   regionId: RegionId | undefined;
@@ -13,9 +13,12 @@ export interface Place {
  * Looks a position up in bundled borders. Returns undefined on the high seas.
  * The borders are large and are indexed on evaluation, so load this module with `import()`.
  */
-export function findPlace(position: { latitude: number; longitude: number }): Place | undefined {
+export function reverseGeocode(position: {
+  latitude: number;
+  longitude: number;
+}): GeocodeResult | undefined {
   const point: [number, number] = [position.longitude, position.latitude];
-  // The territory level keeps places such as Réunion and Puerto Rico apart from their mainland.
+  // The territory level keeps Réunion, Puerto Rico and the like apart from their mainland.
   const country = iso1A2Code(point, { level: 'territory' });
   if (!country) return undefined;
   return {

@@ -1,4 +1,4 @@
-import { findPlace } from './findPlace';
+import { reverseGeocode } from './reverseGeocode';
 
 test.each([
   ['Munich', 48.14, 11.58, 'DE', 'germanSpeaking'],
@@ -9,7 +9,7 @@ test.each([
   ['Réunion', -21.1, 55.5, 'RE', undefined],
   ['Bangkok', 13.75, 100.5, 'TH', undefined],
 ])('finds %s', (_name, latitude, longitude, country, regionId) => {
-  expect(findPlace({ latitude, longitude })).toEqual({ country, regionId });
+  expect(reverseGeocode({ latitude, longitude })).toEqual({ country, regionId });
 });
 
 test.each([
@@ -30,9 +30,9 @@ test.each([
   ['Juneau', 58.3, -134.42, 'general'],
   ['Honolulu', 21.31, -157.86, 'general'],
 ])('picks the US region of %s by state', (_name, latitude, longitude, regionId) => {
-  expect(findPlace({ latitude, longitude })).toEqual({ country: 'US', regionId });
+  expect(reverseGeocode({ latitude, longitude })).toEqual({ country: 'US', regionId });
 });
 
 test('finds nothing on the high seas', () => {
-  expect(findPlace({ latitude: 30, longitude: -45 })).toBeUndefined();
+  expect(reverseGeocode({ latitude: 30, longitude: -45 })).toBeUndefined();
 });

@@ -1,6 +1,5 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, FeatureCollection } from 'geojson';
-import type { ComponentType } from 'react';
 import type { Coordinates } from '../data/sightings/contract/grid';
 import type { MapCamera, MapViewport } from '../data/sightings/map/geometry';
 import type { OverlayLayer } from '../data/sightings/map/overlay';
@@ -18,8 +17,4 @@ export interface MapViewProps {
   onIdle(townFeatures: Feature[]): void;
   onPress(position: Coordinates): void;
   onError(): void;
-}
-
-export interface MapViews {
-  MapView: ComponentType<MapViewProps>;
 }

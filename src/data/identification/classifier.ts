@@ -4,7 +4,3 @@ export interface Classifier {
   /** Loads the bundled model. Rejects when the runtime or the file cannot be loaded. */
   loadModel(): Promise<RunModel>;
 }
-
-export interface IdentificationServices {
-  classifier: Classifier;
-}

@@ -1,5 +1,0 @@
-import type { Entitlements } from './entitlements';
-
-export interface EntitlementServices {
-  entitlements: Entitlements;
-}
