@@ -4,7 +4,7 @@ import { transformFileSync } from '@babel/core';
 function compileAdapter(apiUrl, envName) {
   jest.replaceProperty(process, 'env', { ...process.env, BRACKEN_API_URL: apiUrl });
   const config = require('../../babel.config')({ env: (name) => name === envName });
-  const path = 'src/data/native/createNativeSightingServices.ts';
+  const path = 'src/data/native/createNativeServices.ts';
   return transformFileSync(path, { ...config, configFile: false }).code;
 }
 
