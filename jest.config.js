@@ -3,7 +3,13 @@ const esModulePackages =
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/test/acceptance', '<rootDir>/test/app', '<rootDir>/tools/release'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/test/acceptance',
+    '<rootDir>/test/app',
+    '<rootDir>/tools/release',
+    '<rootDir>/tools/classifier',
+  ],
   setupFiles: ['./test/mockSafeArea.js'],
   setupFilesAfterEnv: ['./test/failOnConsoleOutput.js'],
   testTimeout: 60_000,

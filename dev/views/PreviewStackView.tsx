@@ -1,17 +1,22 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { CSSProperties, ReactElement } from 'react';
 import type { StackViewProps } from '../../src/context/ServicesContext';
 
-export function PreviewStackView({ routes }: StackViewProps): ReactElement {
-  return (
-    <View style={styles.route}>
-      {routes.map(({ key, content }, index) => (
-        <View key={key} style={[styles.route, index < routes.length - 1 && styles.covered]}>
-          {content}
-        </View>
-      ))}
-    </View>
-  );
-}
+const routeStyle: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+};
+/** As on a phone, a covered screen keeps its layout and its scroll position. */
+const coveredStyle: CSSProperties = { ...routeStyle, contentVisibility: 'hidden' };
 
-const styles = StyleSheet.create({ route: { flex: 1 }, covered: { display: 'none' } });
+export function PreviewStackView({ routes }: StackViewProps): ReactElement[] {
+  return routes.map(({ key, content }, index) => {
+    const isCovered = index < routes.length - 1;
+    return (
+      <div key={key} aria-hidden={isCovered} style={isCovered ? coveredStyle : routeStyle}>
+        {content}
+      </div>
+    );
+  });
+}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { Deferred } from '../components/Deferred';
 import { createStackNavigator } from './createStackNavigator';
 import { FirstLaunchGate } from './FirstLaunchGate';
 import { PremiumGate } from './PremiumGate';
@@ -17,15 +18,17 @@ function renderPremiumLayout({ children }: { children: ReactNode }): ReactElemen
 
 export function TabStack({ rootName }: { rootName: TabRootName }): ReactElement {
   return (
-    <Stack.Navigator initialRouteName={rootName}>
-      {Object.entries(screenTable).map(([name, { component, access }]) => (
-        <Stack.Screen
-          key={name}
-          name={name}
-          component={component}
-          layout={access === 'premium' ? renderPremiumLayout : undefined}
-        />
-      ))}
-    </Stack.Navigator>
+    <Deferred>
+      <Stack.Navigator initialRouteName={rootName}>
+        {Object.entries(screenTable).map(([name, { component, access }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            layout={access === 'premium' ? renderPremiumLayout : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+    </Deferred>
   );
 }

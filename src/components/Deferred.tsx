@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Mounts `children` after the first frame, so that content below the fold does not delay it. */
+/** Mounts `children` in an interruptible render after the first frame, so they do not delay it. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
   const isMounted = useDeferredValue(true, false);
   return isMounted ? children : null;

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { MAX_CONTENT_WIDTH, spacing } from '../data/theme/layout';
+import { Deferred } from './Deferred';
 
 interface ScreenProps {
   /** Stays above the content, usually a ScreenHeader. */
@@ -25,6 +26,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const content = <Deferred>{children}</Deferred>;
   return (
     // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView
@@ -38,10 +40,10 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={screenStyles.content}
         >
-          {children}
+          {content}
         </ScrollView>
       ) : (
-        children
+        <View style={styles.screen}>{content}</View>
       )}
       {footer ? (
         <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>

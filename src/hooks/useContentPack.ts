@@ -1,11 +1,8 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { assembleContentPack, type ContentPack } from '../data/content/contentPack';
-import { selectLocale } from '../data/content/i18n/languageSelectors';
-import { useAppSelector } from './useStore';
+import { getContentPack } from '../data/content/getContentPack';
+import type { ContentPack } from '../data/content/contentPack';
 
 export function useContentPack(): ContentPack {
-  const { t } = useTranslation('guide');
-  const locale = useAppSelector(selectLocale);
-  return useMemo(() => assembleContentPack(t, locale), [t, locale]);
+  const { i18n } = useTranslation();
+  return getContentPack(i18n, i18n.language);
 }
