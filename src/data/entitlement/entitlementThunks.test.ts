@@ -73,6 +73,16 @@ test('a store answer without a connection keeps the cached subscription', async 
   expect(selectAccess(store.getState())).toBe('granted');
 });
 
+test('a lifetime purchase that the store lists without a connection is granted', async () => {
+  const { services, store } = await launchWithAccount('none');
+  services.connectivity.setOnline(false);
+
+  await services.fakeStore.changeOwnedKind('lifetime');
+  await flushPromises();
+
+  expect(selectAccess(store.getState())).toBe('granted');
+});
+
 test('reconnecting confirms an overdue subscription', async () => {
   const { services, store } = await launchWithAccount('monthly');
   services.connectivity.setOnline(false);

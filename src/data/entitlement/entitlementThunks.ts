@@ -43,7 +43,8 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
     const account = await services.entitlements.getCurrentEntitlement().catch(() => null);
     const state = getState().entitlement;
     if (state.revision !== revision) return;
-    const isConfirmed = account !== null && selectIsOnline(getState());
+    // Offline, the store answers from its own cache, which is reliable only for a lifetime purchase.
+    const isConfirmed = account && (account.kind === 'lifetime' || selectIsOnline(getState()));
     await dispatch(isConfirmed ? applyAccount(account) : applyEntitlement(state.cached));
   };
 }
