@@ -3,6 +3,9 @@ import { findCountryRegion } from './countryRegions';
 import type { RegionId } from './regions';
 import { getUsRegionAt } from './usRegions';
 
+/** The borders give the two Spanish cities a reserved code of their own. */
+const CEUTA_AND_MELILLA = 'EA';
+
 interface GeocodeResult {
   /** An ISO 3166-1 alpha-2 code, also of a country that the guide does not cover. */
   country: string;
@@ -19,8 +22,9 @@ export function reverseGeocode(position: {
 }): GeocodeResult | undefined {
   const point: [number, number] = [position.longitude, position.latitude];
   // The territory level keeps Réunion, Puerto Rico and the like apart from their mainland.
-  const country = iso1A2Code(point, { level: 'territory' });
-  if (!country) return undefined;
+  const territory = iso1A2Code(point, { level: 'territory' });
+  if (!territory) return undefined;
+  const country = territory === CEUTA_AND_MELILLA ? 'ES' : territory;
   return {
     country,
     regionId: country === 'US' ? getUsRegionAt(point) : findCountryRegion(country),
