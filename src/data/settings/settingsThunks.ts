@@ -1,6 +1,6 @@
 import type { AppThunk } from '../store';
 import { defaultSettings, settingsRecord, type Settings } from './settingsRecord';
-import { settingsChanged } from './settingsSlice';
+import { selectSettings, settingsChanged } from './settingsSlice';
 
 export function loadSettings(): AppThunk<Promise<void>> {
   return async (dispatch) => {
@@ -10,8 +10,16 @@ export function loadSettings(): AppThunk<Promise<void>> {
 
 /** Rejects, and changes nothing, when the write fails. */
 export function updateSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    const settings = await dispatch(settingsRecord.update((stored) => ({ ...stored, ...changes })));
+  return async (dispatch, getState) => {
+    const settings = await dispatch(
+      settingsRecord.update((stored) => ({
+        ...stored,
+        // The state alone holds an acceptance whose write failed.
+        hasAcceptedDisclaimer:
+          stored.hasAcceptedDisclaimer || selectSettings(getState()).hasAcceptedDisclaimer,
+        ...changes,
+      })),
+    );
     dispatch(settingsChanged(settings));
   };
 }
