@@ -12,6 +12,8 @@ import { formatCellsQuery } from '../../src/data/sightings/contract/schemas';
 import { countCells, getViewportQuery } from '../../src/data/sightings/contract/viewportQuery';
 import { createTestApi } from './support/api';
 
+const MAX_REPORTS_PER_CELL = 500;
+
 const random = createRandom(1);
 const getRandomBetween = (min, max) => min + random() * (max - min);
 
@@ -30,11 +32,11 @@ function createSquareViewport() {
 
 function createRandomTotals(cellIndex, gridLevel) {
   const { south, west, north, east } = getCell(cellIndex, gridLevel).bounds;
-  const reportCount = Math.ceil(random() * 10 * 4 ** gridLevel);
+  const reportCount = Math.ceil(random() * MAX_REPORTS_PER_CELL * 4 ** gridLevel);
   return {
     ...cellIndex,
     reportCount,
-    genera: GENERA.filter(() => random() < (gridLevel === 0 ? 1 / GENERA.length : 0.5)),
+    genera: GENERA.filter(() => random() < 0.5),
     latitudeSum: reportCount * toMicrodegrees(getRandomBetween(south, north)),
     longitudeSum: reportCount * toMicrodegrees(getRandomBetween(west, east)),
   };
