@@ -4,11 +4,13 @@ import { deleteSightingData } from './deleteSightingData';
 import { loadCells } from './map/loadCells';
 import { submitReport } from './reports/reportThunks';
 
+const query = { bbox: { south: 47, west: 7, north: 48, east: 8 }, gridLevel: 0 };
+
 async function storeAndDelete() {
   const sightingsApi = { fetchCells: async () => [], sendReport: jest.fn() };
   const services = { ...(await createTestServices()), sightingsApi };
   const { dispatch } = await launchStore(services);
-  await dispatch(loadCells({ bbox: { south: 47, west: 7, north: 48, east: 8 }, gridLevel: 0 }));
+  await dispatch(loadCells(query));
   services.connectivity.setOnline(false);
   await dispatch(submitReport({ cellCentreLat: 0.005, cellCentreLon: 0.005, date: '2027-05-14' }));
   await dispatch(deleteSightingData());
@@ -28,4 +30,19 @@ test('a deleted report is not sent on reconnect', async () => {
   connectivity.setOnline(true);
   await flushPromises();
   expect(sightingsApi.sendReport).not.toHaveBeenCalled();
+});
+
+test('a reply that arrives after the deletion is not cached', async () => {
+  let resolveRequest;
+  const fetchCells = () => new Promise((resolve) => (resolveRequest = resolve));
+  const services = { ...(await createTestServices()), sightingsApi: { fetchCells } };
+  const { dispatch } = await launchStore(services);
+  const request = dispatch(loadCells(query));
+  await flushPromises();
+
+  await dispatch(deleteSightingData());
+  resolveRequest([]);
+  await request;
+
+  expect(await services.storage.getItem('mapCache')).toBeNull();
 });

@@ -65,6 +65,44 @@ test('Retry-After is honoured, also across a resume', async () => {
   expect(fetch).toHaveBeenCalledTimes(2);
 });
 
+test('a clock that is set back does not prolong Retry-After', async () => {
+  const { services, submit, advanceTime, fetch } = await launch(
+    respondWith(429, { 'Retry-After': '600' }),
+  );
+  await submit();
+  services.clock.advanceTime({ days: -3 });
+  await advanceTime(600_000);
+  expect(fetch).toHaveBeenCalledTimes(2);
+});
+
+test('a queue that could not be read at launch is sent on resume', async () => {
+  const { services, submit, fetch } = await launch(respondWith(204));
+  services.connectivity.setOnline(false);
+  await submit();
+  const getItem = services.storage.getItem.getMockImplementation();
+  services.storage.getItem.mockRejectedValue(new Error('The database is locked.'));
+  const store = await launchStore(services);
+  services.storage.getItem.mockImplementation(getItem);
+  services.connectivity.setOnline(true);
+
+  store.dispatch(resumeApp());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('a second store in the same process does not cause a second delivery', async () => {
+  const { services, submit, advanceTime, fetch } = await launch(respondWith(503));
+  await submit();
+  fetch.mockImplementation(respondWith(204));
+
+  // Android can recreate the activity, and with it the store, while the first one awaits its retry.
+  await launchStore(services);
+  await advanceTime(60_000);
+
+  expect(fetch).toHaveBeenCalledTimes(2);
+});
+
 test('a resume during a slow request does not send the report twice', async () => {
   const { submit, resume, advanceTime, fetch } = await launch(
     () => new Promise((resolve) => setTimeout(() => resolve(respondWith(204)()), 5000)),

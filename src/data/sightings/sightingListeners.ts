@@ -2,8 +2,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, appResumed } from '../device/deviceSlice';
 import { createTaskQueue } from '../storage/createTaskQueue';
 import type { StartListening } from '../store';
-import { getRetryDelayMs } from './reports/reportRules';
-import { flushReportQueue, loadReportQueue } from './reports/reportThunks';
+import { flushReportQueue } from './reports/reportThunks';
+import { getRemainingMs, getRetryDelayMs } from './reports/retry';
 import { connectivityChanged, flushFinished, reportQueued } from './sightingsSlice';
 
 export function addSightingListeners(startListening: StartListening): void {
@@ -11,9 +11,8 @@ export function addSightingListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: appLaunched,
-    async effect(_action, { dispatch, extra }) {
-      await dispatch(loadReportQueue());
-      // The first call of this listener starts the first flush.
+    effect(_action, { dispatch, extra }) {
+      // The first call of this listener starts the first flush, which loads the queue.
       extra.services.connectivity.subscribe((isOnline) => dispatch(connectivityChanged(isOnline)));
     },
   });
@@ -26,9 +25,9 @@ export function addSightingListeners(startListening: StartListening): void {
         // After a storage error the reports are still queued, so the loop tries them again.
         await enqueueFlush(() => dispatch(flushReportQueue())).catch(() => undefined);
         dispatch(flushFinished());
-        const { queue, isOnline, retryNotBeforeMs } = getState().sightings;
+        const { queue, isOnline, retryAfter } = getState().sightings;
         if (queue.pending.length === 0 || !isOnline) return;
-        const retryAfterMs = retryNotBeforeMs - extra.services.clock.getNow().toMillis();
+        const retryAfterMs = getRemainingMs(retryAfter, extra.services.clock.getNow().toMillis());
         await delay(Math.max(getRetryDelayMs(failureCount), retryAfterMs));
       }
     },

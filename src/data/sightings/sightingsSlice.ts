@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { addSnapshot, type CellsSnapshot } from './map/mapCache';
 import { EMPTY_QUEUE, type QueuedReport, type ReportQueue } from './reports/reportQueue';
+import type { RetryAfterPeriod } from './reports/retry';
 
 export type CellsStatus = 'loading' | 'ready' | 'failed';
 export type DeliveryStatus = 'sending' | 'sent' | 'waiting' | 'dropped';
@@ -17,8 +18,7 @@ interface SightingsState {
   acceptedReports: QueuedReport[];
   /** From the moment a report is queued until its first delivery attempt ends. */
   isSending: boolean;
-  /** The end of the server's Retry-After period, in epoch milliseconds. */
-  retryNotBeforeMs: number;
+  retryAfter: RetryAfterPeriod;
 }
 
 const initialState: SightingsState = {
@@ -29,7 +29,7 @@ const initialState: SightingsState = {
   queue: EMPTY_QUEUE,
   acceptedReports: [],
   isSending: false,
-  retryNotBeforeMs: 0,
+  retryAfter: { startMs: 0, durationMs: 0 },
 };
 
 export const sightingsSlice = createSlice({
@@ -62,12 +62,14 @@ export const sightingsSlice = createSlice({
     reportAccepted(state, { payload: entry }: PayloadAction<QueuedReport>) {
       state.acceptedReports.push(entry);
     },
-    deliveryDeferred(state, { payload: retryNotBeforeMs }: PayloadAction<number>) {
-      state.retryNotBeforeMs = retryNotBeforeMs;
+    deliveryDeferred(state, { payload: retryAfter }: PayloadAction<RetryAfterPeriod>) {
+      state.retryAfter = retryAfter;
     },
     sightingDataDeleted(state) {
       state.queue = EMPTY_QUEUE;
       state.snapshots = [];
+      // The reply to a request in progress would write the map cache again.
+      state.cellsRequestId++;
       state.acceptedReports = [];
     },
     flushFinished(state) {

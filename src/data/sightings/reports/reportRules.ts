@@ -4,9 +4,6 @@ import { snapToCell, type Coordinates } from '../contract/grid';
 import { MAX_REPORT_AGE_DAYS } from '../contract/limits';
 import type { Report } from '../contract/schemas';
 
-const FIRST_RETRY_DELAY_MS = 15_000;
-const MAX_RETRY_DELAY_MS = 15 * 60_000;
-
 export function isReportDateValid(date: CalendarDate, today: CalendarDate): boolean {
   const ageDays = countDaysBetween(date, today);
   return ageDays >= 0 && ageDays <= MAX_REPORT_AGE_DAYS;
@@ -25,9 +22,4 @@ export function createReport(position: Coordinates, date: CalendarDate, genus?: 
 
 export function getReportPosition(report: Report): Coordinates {
   return { latitude: report.cellCentreLat, longitude: report.cellCentreLon };
-}
-
-/** Doubles with each consecutive failure, starting from a `failureCount` of 1. */
-export function getRetryDelayMs(failureCount: number): number {
-  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
 }

@@ -11,19 +11,11 @@ import {
   type QueuedReport,
   type ReportQueue,
 } from './reportQueue';
-
-/** An implausible Retry-After must not hold the queue until its reports expire. */
-const MAX_RETRY_AFTER_MS = 24 * 3_600_000;
+import { getRemainingMs } from './retry';
 
 function updateQueue(change: (queue: ReportQueue) => ReportQueue): AppThunk<Promise<void>> {
   return async (dispatch) => {
     dispatch(queueChanged(await dispatch(reportQueueRecord.update(change))));
-  };
-}
-
-export function loadReportQueue(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
-    dispatch(queueChanged(await dispatch(reportQueueRecord.load())));
   };
 }
 
@@ -57,8 +49,8 @@ function deliverReport(entry: QueuedReport): AppThunk<Promise<boolean>> {
     if (!wasAccepted) {
       const result = await services.sightingsApi.sendReport(entry.report);
       if (result.status === 'deferred') {
-        const retryAfterMs = Math.min(result.retryAfterMs, MAX_RETRY_AFTER_MS);
-        dispatch(deliveryDeferred(services.clock.getNow().toMillis() + retryAfterMs));
+        const startMs = services.clock.getNow().toMillis();
+        dispatch(deliveryDeferred({ startMs, durationMs: result.retryAfterMs }));
         return false;
       }
       if (result.status === 'rejected') {
@@ -75,11 +67,13 @@ function deliverReport(entry: QueuedReport): AppThunk<Promise<boolean>> {
 /** Drops expired reports, then sends the rest in order until one is deferred. Not re-entrant. */
 export function flushReportQueue(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
+    // Storage decides: an earlier read may have failed, or another store may have sent a report.
+    dispatch(queueChanged(await dispatch(reportQueueRecord.load())));
     const now = services.clock.getNow();
     for (const entry of listExpiredReports(getState().sightings.queue, now.toISODate())) {
       await dispatch(updateQueue((queue) => dropReport(queue, entry, 'expired')));
     }
-    if (now.toMillis() < getState().sightings.retryNotBeforeMs) return;
+    if (getRemainingMs(getState().sightings.retryAfter, now.toMillis()) > 0) return;
     for (;;) {
       const { queue, isOnline } = getState().sightings;
       const [entry] = queue.pending;
