@@ -1,9 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import { createSampleBite } from '../../../dev/samples/sampleBites';
+import { createSampleObservation } from '../../../dev/samples/sampleObservations';
 import { createServicesWithBites, getDetails, samplePhoto } from '../../../test/biteLog';
 import { flushPromises, launchStore } from '../../../test/launchStore';
 import { planReminders } from '../reminders/planReminders';
 import { getPhotoFileNames } from './bite';
+import { writeBite } from './biteRecords';
 import { selectAllBites } from './biteSelectors';
 import {
   attachIdentifiedTick,
@@ -13,7 +15,7 @@ import {
   setWatchClosed,
 } from './biteThunks';
 import { answerCheck, completeTodaysChecks } from './checkThunks';
-import { saveObservation } from './observationThunks';
+import { deleteObservation, saveObservation } from './observationThunks';
 
 const TODAY = '2027-05-14';
 
@@ -30,6 +32,8 @@ const operations = {
       { id: createUuid(), date: TODAY, widthMillimetres: 20, note: '' },
       samplePhoto,
     ),
+  'a delete of an observation': ([bite]) => deleteObservation(bite.id, bite.observations[0].id),
+  'a removal of the photo': ([bite]) => saveBite(getDetails(bite), null),
   'an attachment': ([bite]) =>
     attachIdentifiedTick(bite.id, { photo: samplePhoto, genus: 'Ixodes', genusConfidence: 0.9 }),
   'a close': ([bite]) => setWatchClosed(bite.id, true),
@@ -56,11 +60,21 @@ function injectFaults({ storage, photoStorage, permissions, reminders }, shouldF
   };
 }
 
-async function runAndRelaunch(createThunk, shouldFail) {
+/** Stores two bites of one person. Each has a photo, and the first has an observation with another. */
+async function prepareLog() {
   const { services, bites } = await createServicesWithBites([
     { daysAgo: 25, hasPhoto: true },
     { daysAgo: 27, hasPhoto: true },
   ]);
+  const photoFileName = `${bites[0].id}_observation.jpg`;
+  services.photoStorage.files.set(photoFileName, samplePhoto.base64);
+  bites[0].observations.push(createSampleObservation(services.clock.getNow(), { photoFileName }));
+  await writeBite(services.storage, bites[0]);
+  return { services, bites };
+}
+
+async function runAndRelaunch(createThunk, shouldFail) {
+  const { services, bites } = await prepareLog();
   const store = await launchStore(services);
   const removeFaults = injectFaults(services, shouldFail);
   const [{ status }] = await Promise.allSettled([
