@@ -48,8 +48,9 @@ export async function press(name, role = 'button') {
   await advanceTimers();
 }
 
+/** Jest runs as iOS, where a tab has the role of a button. */
 export function openTab(name) {
-  return press(name, 'tab');
+  return press(name);
 }
 
 /** Answers the open date or time picker, for example with `{ day: 11 }`. */

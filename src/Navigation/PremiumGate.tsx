@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { selectAccess } from '../data/entitlement/entitlementSlice';
-import { useAppSelector } from '../hooks/useStore';
 import { useStoreTransaction } from '../hooks/premium/useStoreTransaction';
+import { useAppSelector } from '../hooks/useStore';
 import { AccessCheckScreen } from '../screens/paywall/AccessCheckScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { RestoredSheet } from '../screens/paywall/RestoredSheet';

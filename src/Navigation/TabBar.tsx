@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
@@ -9,6 +9,9 @@ import { useTheme } from '../context/ThemeContext';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../data/theme/layout';
 import { useHasAcceptedDisclaimer } from '../hooks/useHasAcceptedDisclaimer';
 import { tabs } from './tabs';
+
+/** iOS has no trait for the role `tab`, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 type TabButtonProps = (typeof tabs)[number] & { isSelected: boolean; onPress(): void };
 
@@ -19,7 +22,7 @@ function TabButton({ rootName, icon, isSelected, onPress }: TabButtonProps): Rea
   const label = t(`tabs.${rootName}`);
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
       onPress={onPress}

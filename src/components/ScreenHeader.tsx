@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
 import { MIN_TOUCH_SIZE, spacing } from '../data/theme/layout';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ interface HeaderProps {
 export function ScreenHeader({ title, action }: HeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { contentWidth } = useTheme();
   return (
     <View style={styles.bar}>
       <View style={styles.leading}>
@@ -32,6 +34,7 @@ export function ScreenHeader({ title, action }: HeaderProps): ReactElement {
           variant="bodyStrong"
           align="center"
           maxScale={1.3}
+          availableWidth={contentWidth - 2 * MIN_TOUCH_SIZE}
           style={styles.title}
         >
           {title}

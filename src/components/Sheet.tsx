@@ -1,10 +1,17 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
-import { MAX_CONTENT_WIDTH, radius, spacing } from '../data/theme/layout';
+import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from '../data/theme/layout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -18,6 +25,7 @@ export interface SheetProps {
   onHidden?(): void;
   /** Names the current step of a sheet with several. A new value scrolls back to the top. */
   contentKey?: string;
+  /** Stays below the content. With large text it scrolls, or it would leave the content no room. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -32,12 +40,17 @@ export function Sheet({
   contentKey,
   footer,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, contentWidth, isLargeText } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : ANIMATION_MS;
+  const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
+  if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
+  if (!hasBeenVisible) return null;
+
   return (
     <Modal
       aria-label={title}
@@ -47,6 +60,8 @@ export function Sheet({
       customBackdrop={
         <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.backdrop} />
       }
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.5}
       animationInTiming={duration}
       animationOutTiming={duration}
@@ -59,11 +74,18 @@ export function Sheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         keyboardVerticalOffset={insets.top + spacing.xl}
         style={[styles.sheet, { backgroundColor: colors.background }]}
       >
         <View style={styles.header}>
-          <Text role="heading" variant="heading" maxScale={1.3} style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            maxScale={1.3}
+            availableWidth={contentWidth - MIN_TOUCH_SIZE}
+            style={styles.title}
+          >
             {title}
           </Text>
           <IconButton
@@ -79,8 +101,11 @@ export function Sheet({
           contentContainerStyle={styles.content}
         >
           {children}
+          {isLargeText && footer}
         </ScrollView>
-        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          {!isLargeText && footer}
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -28,6 +28,8 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
       <TextInput
         aria-label={label}
         allowFontScaling={false}
+        // iOS moves a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={false}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -25,5 +25,5 @@ test('restarting after a render error opens the Guide', async () => {
 
   await press('Restart Bracken');
 
-  expect(screen.getByRole('tab', { name: 'Guide' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Guide' })).toBeSelected();
 });

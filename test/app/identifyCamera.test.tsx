@@ -228,6 +228,6 @@ describe('capture', () => {
 
     await finishCapture();
 
-    expect(screen.getByRole('tab', { name: 'Diseases' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Diseases' })).toBeSelected();
   });
 });

@@ -5,7 +5,7 @@ import { openTab, renderApp } from '../renderApp';
 test('the app opens on the Guide tab', async () => {
   await renderApp(await createTestServices());
 
-  expect(screen.getByRole('tab', { name: 'Guide' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Guide' })).toBeSelected();
 });
 
 test('pressing a tab selects it', async () => {
@@ -13,5 +13,5 @@ test('pressing a tab selects it', async () => {
 
   await openTab('Bites');
 
-  expect(screen.getByRole('tab', { name: 'Bites' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Bites' })).toBeSelected();
 });

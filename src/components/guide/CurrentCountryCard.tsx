@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useTheme } from '../../context/ThemeContext';
 import { chooseCountry } from '../../data/regions/regionThunks';
 import { useCurrentCountry } from '../../hooks/useCurrentCountry';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -11,6 +12,7 @@ import { CountryPicker } from './CountryPicker';
 export function CurrentCountryCard(): ReactElement {
   const { t } = useTranslation(['guide', 'countries']);
   const dispatch = useAppDispatch();
+  const { isLargeText } = useTheme();
   const country = useCurrentCountry();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   return (
@@ -18,7 +20,8 @@ export function CurrentCountryCard(): ReactElement {
       <ListRow
         icon="map-marker-outline"
         title={t('country.adviceFor', { country: t(`countries:${country ?? 'other'}`) })}
-        subtitle={t('country.changeHint')}
+        // With large text, the hint would push the first aid off the screen.
+        subtitle={isLargeText ? undefined : t('country.changeHint')}
         onPress={() => setIsPickerVisible(true)}
       />
       <CountryPicker

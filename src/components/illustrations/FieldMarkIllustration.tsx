@@ -6,7 +6,7 @@ import { FIELD_MARK_FOCUS, Lens, LENS_VIEW_BOX } from './tick/Lens';
 
 interface FieldMarkIllustrationProps {
   genus: Genus;
-  speciesId: string;
+  speciesId?: string;
   mark: keyof typeof FIELD_MARK_FOCUS;
   size: number;
 }

@@ -4,34 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import type { Coordinates } from '../../data/sightings/contract/grid';
 import { formatCoordinates } from '../../data/sightings/map/geometry';
 import { getCountBand, type MapCell } from '../../data/sightings/map/mapCells';
+import { Footnote } from '../Footnote';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
+import { Sheet, type SheetProps } from '../Sheet';
 import { CountMarker } from './CountMarker';
 
 const MAX_ROW_COUNT = 50;
 
-interface CellListSheetProps {
-  isVisible: boolean;
+interface CellListProps {
   /** With the highest count first. */
   cells: MapCell[];
   describePosition(position: Coordinates): string | undefined;
   onSelect(cell: MapCell): void;
-  onClose(): void;
 }
 
-/** The visible cells as a list, which is also how a screen reader reads the map. */
-export function CellListSheet({
-  isVisible,
-  cells,
-  describePosition,
-  onSelect,
-  onClose,
-}: CellListSheetProps): ReactElement {
+function CellList({ cells, describePosition, onSelect }: CellListProps): ReactElement {
   const { t } = useTranslation('map');
   return (
-    <Sheet isVisible={isVisible} title={t('list.title')} onClose={onClose}>
+    <>
       <ListGroup>
         {cells.slice(0, MAX_ROW_COUNT).map((cell) => (
           <ListRow
@@ -48,10 +39,22 @@ export function CellListSheet({
         ))}
       </ListGroup>
       {cells.length > MAX_ROW_COUNT && (
-        <Text variant="caption" color="textSecondary" align="center">
-          {t('list.truncated', { limit: MAX_ROW_COUNT })}
-        </Text>
+        <Footnote text={t('list.truncated', { limit: MAX_ROW_COUNT })} />
       )}
+    </>
+  );
+}
+
+/** The visible cells as a list, which is also how a screen reader reads the map. */
+export function CellListSheet({
+  isVisible,
+  onClose,
+  ...listProps
+}: CellListProps & Pick<SheetProps, 'isVisible' | 'onClose'>): ReactElement {
+  const { t } = useTranslation('map');
+  return (
+    <Sheet isVisible={isVisible} title={t('list.title')} onClose={onClose}>
+      <CellList {...listProps} />
     </Sheet>
   );
 }

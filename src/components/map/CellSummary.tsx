@@ -5,11 +5,11 @@ import { useTheme } from '../../context/ThemeContext';
 import { getHeightMetres } from '../../data/sightings/map/geometry';
 import type { MapCell } from '../../data/sightings/map/mapCells';
 import { radius, spacing } from '../../data/theme/layout';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDistanceFormatter } from '../../hooks/map/useDistanceFormatter';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from '../IconButton';
-import { TickIllustration } from '../illustrations/TickIllustration';
 import { Text } from '../Text';
+import { TickThumbnail } from '../TickThumbnail';
 
 interface CellSummaryProps {
   cell: MapCell;
@@ -26,22 +26,27 @@ export function CellSummary({
   onClose,
 }: CellSummaryProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
-  const { colors } = useTheme();
+  const { colors, isLargeText } = useTheme();
   const formatDistance = useDistanceFormatter();
   const title = t('reportCount', { count: cell.count });
   const width = t('area.width', { distance: formatDistance(getHeightMetres(cell.bounds)) });
-  useAnnouncement([title, ...cell.genera].join(', '));
+  useAnnouncement([title, placeName, ...cell.genera].filter(Boolean).join(', '));
+  const details = (
+    <View>
+      {placeName ? <Text variant="callout">{placeName}</Text> : null}
+      <Text variant="caption" color="textSecondary">
+        {width}
+      </Text>
+    </View>
+  );
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
         <View style={styles.texts}>
-          <Text role="heading" variant="heading">
+          <Text role="heading" variant="heading" maxScale={1.2}>
             {title}
           </Text>
-          {placeName ? <Text variant="callout">{placeName}</Text> : null}
-          <Text variant="caption" color="textSecondary">
-            {width}
-          </Text>
+          {!isLargeText && details}
         </View>
         {cell.gridLevel > 0 && (
           <IconButton
@@ -59,12 +64,11 @@ export function CellSummary({
           onPress={onClose}
         />
       </View>
+      {isLargeText && details}
       <View style={styles.genera}>
         {cell.genera.map((genus) => (
           <View key={genus} style={[styles.genus, { backgroundColor: colors.background }]}>
-            <View style={[styles.picture, { backgroundColor: colors.illustrationBackground }]}>
-              <TickIllustration genus={genus} size={28} />
-            </View>
+            <TickThumbnail genus={genus} size={36} />
             <Text isItalic variant="callout" style={styles.genusName}>
               {genus}
             </Text>
@@ -87,8 +91,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     maxWidth: '100%',
     paddingRight: spacing.md,
-    borderRadius: radius.pill,
+    borderRadius: radius.small,
   },
   genusName: { flexShrink: 1 },
-  picture: { padding: spacing.xs, borderRadius: radius.pill },
 });

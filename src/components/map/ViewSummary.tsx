@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
+import { StyleSheet, View } from 'react-native';
 import { MAP_WINDOW_DAYS } from '../../data/sightings/contract/limits';
 import type { MapCell } from '../../data/sightings/map/mapCells';
 import { spacing } from '../../data/theme/layout';
 import { IconButton } from '../IconButton';
+import { LoadingIndicator } from '../LoadingIndicator';
 import { Text } from '../Text';
 import { MapLegend } from './MapLegend';
 
@@ -21,8 +21,7 @@ export function ViewSummary({
   isLoading,
   onOpenList,
 }: ViewSummaryProps): ReactElement {
-  const { t } = useTranslation(['map', 'common']);
-  const { colors } = useTheme();
+  const { t } = useTranslation('map');
   const count = visibleCells.reduce((sum, cell) => sum + cell.count, 0);
   const emptyTitle = isLoading ? t('summary.loading') : t('summary.emptyTitle');
   return (
@@ -36,7 +35,7 @@ export function ViewSummary({
             {t('summary.scope', { days: MAP_WINDOW_DAYS })}
           </Text>
         </View>
-        {isLoading && <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />}
+        {isLoading && <LoadingIndicator isInline />}
         {count > 0 && (
           <IconButton
             icon="format-list-bulleted"
@@ -49,7 +48,7 @@ export function ViewSummary({
       {count > 0 || isLoading ? (
         <MapLegend />
       ) : (
-        <Text variant="caption">{t('summary.emptyMessage')}</Text>
+        <Text variant="callout">{t('summary.emptyMessage')}</Text>
       )}
     </View>
   );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../Notice';
 import { selectHasPendingPurchase } from '../../data/entitlement/entitlementSlice';
-import { useAppSelector } from '../../hooks/useStore';
 import type { TransactionStatus } from '../../hooks/premium/useStoreTransaction';
+import { useAppSelector } from '../../hooks/useStore';
+import { Notice } from '../Notice';
 
 export function TransactionNotice({ status }: { status: TransactionStatus }): ReactElement | null {
   const { t } = useTranslation('paywall');

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { PositionResult } from '../../data/device/requestPosition';
 import { snapToCell, type Coordinates } from '../../data/sightings/contract/grid';
-import { createCamera, type MapCamera } from '../../data/sightings/map/geometry';
+import { createCamera, formatCoordinates, type MapCamera } from '../../data/sightings/map/geometry';
 import { createReportOverlay } from '../../data/sightings/map/overlay';
 import { DIRECTIONS, getAdjacentCell } from '../../data/sightings/reports/getAdjacentCell';
-import { radius } from '../../data/theme/layout';
+import { radius, spacing } from '../../data/theme/layout';
 import { useMapController } from '../../hooks/map/useMapController';
 import type { ReportDraft } from '../../hooks/map/useReportDraft';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Badge } from '../Badge';
 import { MapCanvas } from '../map/MapCanvas';
 import { MapControls } from '../map/MapControls';
 import { Notice } from '../Notice';
@@ -40,6 +42,8 @@ export function ReportAreaStep({
   const overlay = useMemo(() => createReportOverlay(cell?.bounds), [cell]);
   const canPick = (map.viewport?.zoom ?? 0) >= MIN_PICKING_ZOOM;
   const pickHint = cell ? t('report.moveHint') : t('report.pickHint');
+  const placeName = cell && map.describePosition(cell.centre);
+  useAnnouncement(cell && [placeName, formatCoordinates(cell.centre)].filter(Boolean).join(', '));
 
   function handlePress(position: Coordinates): void {
     if (canPick) setCell(snapToCell(position));
@@ -78,14 +82,26 @@ export function ReportAreaStep({
           }))}
           onAccessibilityAction={({ nativeEvent }) => moveCell(nativeEvent.actionName)}
         />
+        {placeName ? (
+          <View style={styles.placeName}>
+            <Badge icon="map-marker" label={placeName} />
+          </View>
+        ) : null}
         <MapControls controller={map} />
       </View>
       {!draft.isDateValid && <InvalidDateNotice />}
-      <ReportPayload draft={draft} placeName={cell && map.describePosition(cell.centre)} />
+      <ReportPayload draft={draft} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   map: { justifyContent: 'flex-end', overflow: 'hidden', borderRadius: radius.card },
+  placeName: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    left: spacing.sm,
+    pointerEvents: 'none',
+  },
 });

@@ -1,18 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatCoordinates } from '../../data/sightings/map/geometry';
 import { QUEUE_EXPIRY_DAYS, type QueuedReport } from '../../data/sightings/reports/reportQueue';
 import { getReportPosition } from '../../data/sightings/reports/reportRules';
 import { discardReport } from '../../data/sightings/reports/reportThunks';
-import { spacing } from '../../data/theme/layout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch } from '../../hooks/useStore';
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
+import { DeletableRow } from '../DeletableRow';
 import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
 import { SaveFailedNotice } from '../SaveFailedNotice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
@@ -40,31 +37,19 @@ export function WaitingReports({ reports }: { reports: QueuedReport[] }): ReactE
         {deletion.hasFailed && <SaveFailedNotice />}
         <ListGroup>
           {reports.map(({ id, report }) => (
-            <View key={id} style={styles.row}>
-              <View style={styles.texts}>
-                <ListRow
-                  icon="clock-outline"
-                  title={formatDate(report.date)}
-                  subtitle={[report.genus, formatCoordinates(getReportPosition(report))]
-                    .filter(Boolean)
-                    .join(' · ')}
-                />
-              </View>
-              <IconButton
-                icon="delete-outline"
-                color="danger"
-                label={t('queue.discard', { date: formatDate(report.date) })}
-                onPress={() => deletion.run(id)}
-              />
-            </View>
+            <DeletableRow
+              key={id}
+              icon="clock-outline"
+              title={formatDate(report.date)}
+              subtitle={[report.genus, formatCoordinates(getReportPosition(report))]
+                .filter(Boolean)
+                .join(' · ')}
+              deleteLabel={t('queue.discard', { date: formatDate(report.date) })}
+              onDelete={() => deletion.run(id)}
+            />
           ))}
         </ListGroup>
       </Sheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  texts: { flex: 1 },
-});

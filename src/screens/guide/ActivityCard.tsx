@@ -7,7 +7,7 @@ import { useTheme } from '../../context/ThemeContext';
 import { ACTIVITY_NAMES } from '../../data/regions/activity';
 import type { ActivityLevel } from '../../data/regions/regions';
 import { radius, spacing } from '../../data/theme/layout';
-import { useMonthFormatter } from './useMonthFormatter';
+import { useMonthFormatter } from '../../hooks/guide/useMonthFormatter';
 
 const LEVELS = [0, 1, 2, 3] as const;
 const BAR_HEIGHTS = [6, 22, 40, 60] as const;

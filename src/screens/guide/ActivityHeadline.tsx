@@ -5,7 +5,7 @@ import { Text } from '../../components/Text';
 import { ACTIVITY_NAMES } from '../../data/regions/activity';
 import type { ActivityLevel } from '../../data/regions/regions';
 import { estimateTextWidth } from '../../data/theme/textWidth';
-import { useMonthFormatter } from './useMonthFormatter';
+import { useMonthFormatter } from '../../hooks/guide/useMonthFormatter';
 
 const MAX_FONT_SIZE = 62;
 const LINE_HEIGHT_RATIO = 1.22;

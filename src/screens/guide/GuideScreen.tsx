@@ -8,6 +8,7 @@ import { HeroScreen } from '../../components/HeroScreen';
 import { ListRow } from '../../components/ListRow';
 import { screenStyles } from '../../components/Screen';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
+import { useTheme } from '../../context/ThemeContext';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useRegion } from '../../hooks/useRegion';
 import { useAppSelector } from '../../hooks/useStore';
@@ -26,9 +27,20 @@ const HERO_HEIGHT = 260;
 
 export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement {
   const { t } = useTranslation('guide');
+  const { isLargeText } = useTheme();
   const region = useRegion();
   const monthIndex = Number(useAppSelector(selectToday).slice(5, 7)) - 1;
   const openRegionPicker = (): void => navigation.navigate('RegionPicker');
+  const removalCard = (
+    <Card isFlush>
+      <ListRow
+        icon="medical-bag"
+        title={t('home.foundTick')}
+        subtitle={t('home.foundTickHint')}
+        onPress={() => navigation.navigate('RemovalGuide')}
+      />
+    </Card>
+  );
 
   return (
     <HeroScreen
@@ -43,17 +55,12 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
       headline={<ActivityHeadline level={region.activity?.[monthIndex]} monthIndex={monthIndex} />}
     >
       <View style={screenStyles.content}>
+        {/* With large text, the year would push first aid off the screen. */}
+        {isLargeText && removalCard}
         <UnreadableDataNotice />
         <LocationNotice onOpenRegionPicker={openRegionPicker} />
         {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
-        <Card isFlush>
-          <ListRow
-            icon="medical-bag"
-            title={t('home.foundTick')}
-            subtitle={t('home.foundTickHint')}
-            onPress={() => navigation.navigate('RemovalGuide')}
-          />
-        </Card>
+        {!isLargeText && removalCard}
         <SpeciesCarousel
           key={region.id}
           region={region}

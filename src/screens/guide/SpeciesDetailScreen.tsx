@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Footnote } from '../../components/Footnote';
+import { FieldMarks } from '../../components/guide/FieldMarks';
 import { TickIllustration } from '../../components/illustrations/TickIllustration';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -11,7 +12,6 @@ import { useTheme } from '../../context/ThemeContext';
 import { radius, spacing } from '../../data/theme/layout';
 import { useContentPack } from '../../hooks/useContentPack';
 import type { ScreenProps } from '../../Navigation/routes';
-import { FieldMarks } from './FieldMarks';
 import { LifeStages } from './LifeStages';
 
 export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): ReactElement {
@@ -43,7 +43,7 @@ export function SpeciesDetailScreen({ route }: ScreenProps<'SpeciesDetail'>): Re
       <Text style={styles.names}>{species.notes}</Text>
 
       <SectionHeading title={t('species.fieldMarks')} />
-      <FieldMarks species={species} />
+      <FieldMarks genus={species.genus} speciesId={species.id} />
       <Footnote text={t('species.fieldMarksNote')} />
 
       <SectionHeading title={t('species.lifeStages')} />

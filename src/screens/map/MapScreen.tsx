@@ -52,7 +52,7 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
     ({ cellId, gridLevel }) => cellId === selection?.cellId && gridLevel === selection.gridLevel,
   );
   const overlay = useMemo(() => createCellsOverlay(cells, selectedCell), [cells, selectedCell]);
-  const closeSheet = () => setOpenSheet(undefined);
+  const closeSheet = (): void => setOpenSheet(undefined);
 
   function selectCellAt(position: Coordinates): void {
     if (!viewport) return;

@@ -9,8 +9,8 @@ import type { ProductKind } from '../../data/entitlement/entitlements';
 import { selectIsCheckOverdue, selectProducts } from '../../data/entitlement/entitlementSlice';
 import { loadProducts, refreshEntitlement } from '../../data/entitlement/entitlementThunks';
 import { spacing } from '../../data/theme/layout';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { StoreTransaction } from '../../hooks/premium/useStoreTransaction';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { PlanOption, PlanOptionSkeleton } from './PlanOption';
 
 function StoreUnavailableNotice(): ReactElement {

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { IconParagraph } from '../../components/IconParagraph';
 import { Notice } from '../../components/Notice';
+import { TransactionNotice } from '../../components/premium/TransactionNotice';
 import { useServices } from '../../context/ServicesContext';
 import {
   selectEntitlementKind,
   selectIsCheckOverdue,
 } from '../../data/entitlement/entitlementSlice';
+import { useStoreTransaction } from '../../hooks/premium/useStoreTransaction';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppSelector } from '../../hooks/useStore';
-import { useStoreTransaction } from '../../hooks/premium/useStoreTransaction';
-import { TransactionNotice } from '../../components/premium/TransactionNotice';
-import { IconParagraph } from '../../components/premium/IconParagraph';
 
 export function PremiumCard(): ReactElement {
   const { t } = useTranslation(['settings', 'paywall']);

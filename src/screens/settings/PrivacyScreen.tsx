@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { IconParagraph } from '../../components/IconParagraph';
 import { EmptyStateIllustration } from '../../components/illustrations/EmptyStateIllustration';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { spacing } from '../../data/theme/layout';
-import { IconParagraph } from '../../components/premium/IconParagraph';
 
 const sections = [
   {

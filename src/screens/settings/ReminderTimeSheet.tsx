@@ -12,7 +12,6 @@ import { selectSettings } from '../../data/settings/settingsSlice';
 import { updateSettings } from '../../data/settings/settingsThunks';
 import { spacing } from '../../data/theme/layout';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useContentWidth } from '../../hooks/useContentWidth';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -21,6 +20,34 @@ const hours = Array.from({ length: 24 }, (_, hour) => hour);
 /** Fits "10:00 PM" at the default text size. */
 const MIN_CELL_WIDTH = 108;
 
+interface HourGridProps {
+  label: string;
+  value: number;
+  onChange(hour: number): void;
+}
+
+function HourGrid({ label, value, onChange }: HourGridProps): ReactElement {
+  const { contentWidth, fontScale } = useTheme();
+  const { formatHour } = useFormatters();
+  const columnCount = Math.max(
+    1,
+    Math.floor((contentWidth + spacing.sm) / (MIN_CELL_WIDTH * fontScale)),
+  );
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {hours.map((hour) => (
+        <View key={hour} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+          <Chip
+            label={formatHour(hour)}
+            isSelected={hour === value}
+            onPress={() => onChange(hour)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /** Offers whole hours. The system's time picker would accept minutes that are then discarded. */
 export function ReminderTimeSheet({
   isVisible,
@@ -28,14 +55,8 @@ export function ReminderTimeSheet({
 }: Pick<SheetProps, 'isVisible' | 'onClose'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const dispatch = useAppDispatch();
-  const { fontScale } = useTheme();
-  const { formatHour } = useFormatters();
   const { reminderHour } = useAppSelector(selectSettings);
   const permission = usePermission('notifications');
-  const columnCount = Math.max(
-    1,
-    Math.floor((useContentWidth() + spacing.sm) / (MIN_CELL_WIDTH * fontScale)),
-  );
   const save = useAsyncAction(async (hour: number) => {
     await dispatch(updateSettings({ reminderHour: hour }));
     onClose();
@@ -60,17 +81,7 @@ export function ReminderTimeSheet({
           />
         </Notice>
       )}
-      <View role="radiogroup" aria-label={t('reminder.title')} style={styles.grid}>
-        {hours.map((hour) => (
-          <View key={hour} style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <Chip
-              label={formatHour(hour)}
-              isSelected={hour === reminderHour}
-              onPress={() => save.run(hour)}
-            />
-          </View>
-        ))}
-      </View>
+      <HourGrid label={t('reminder.title')} value={reminderHour} onChange={save.run} />
     </Sheet>
   );
 }

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
+import { DisclaimerNotice } from '../../components/DisclaimerNotice';
+import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
-import { Text } from '../../components/Text';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
 import { selectLanguage } from '../../data/content/i18n/languageSelectors';
 import { LANGUAGE_NAMES } from '../../data/content/i18n/localeIndex';
@@ -15,7 +16,6 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRegion } from '../../hooks/useRegion';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../Navigation/routes';
-import { DisclaimerNotice } from '../../components/premium/DisclaimerNotice';
 import { PremiumCard } from './PremiumCard';
 import { ReminderTimeSheet } from './ReminderTimeSheet';
 
@@ -86,9 +86,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('Credits')}
         />
       </ListGroup>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('version', { version })}
-      </Text>
+      <Footnote isCentered text={t('version', { version })} />
 
       <ReminderTimeSheet
         isVisible={isReminderSheetVisible}

@@ -1,12 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { IconButton } from '../../components/IconButton';
-import { ListRow } from '../../components/ListRow';
+import { DeletableRow } from '../../components/DeletableRow';
 import type { Bite } from '../../data/bites/bite';
 import { getCalendarDate } from '../../data/dates/calendarDate';
-import { spacing } from '../../data/theme/layout';
 import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import { useFormatters } from '../../hooks/useFormatters';
 
@@ -23,22 +20,14 @@ export function StoredBiteRow({ bite, onOpen, onDelete }: StoredBiteRowProps): R
   const date = useFormatters().formatDate(getCalendarDate(bite.occurredAt), 'full');
   const description = `${title}, ${date}`;
   return (
-    <Card isFlush style={styles.card}>
-      <View style={styles.row}>
-        <ListRow title={title} subtitle={date} onPress={onOpen} />
-      </View>
-      <IconButton
-        icon="trash-can-outline"
-        iconSize={22}
-        color="danger"
-        label={t('data.deleteBiteLabel', { bite: description })}
-        onPress={() => onDelete(description)}
+    <Card isFlush>
+      <DeletableRow
+        title={title}
+        subtitle={date}
+        onPress={onOpen}
+        deleteLabel={t('data.deleteBiteLabel', { bite: description })}
+        onDelete={() => onDelete(description)}
       />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
-  row: { flex: 1 },
-});

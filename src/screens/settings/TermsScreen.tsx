@@ -1,10 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DisclaimerNotice } from '../../components/DisclaimerNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
-import { DisclaimerNotice } from '../../components/premium/DisclaimerNotice';
 
 const sectionIds = ['premium', 'subscription', 'lifetime', 'family', 'refunds', 'reports'] as const;
 

@@ -60,6 +60,7 @@ export function YourDataScreen({ navigation }: ScreenProps<'YourData'>): ReactEl
     >
       <FlatList
         data={bites}
+        initialNumToRender={8}
         keyExtractor={({ id }) => id}
         contentContainerStyle={screenStyles.content}
         ListHeaderComponentStyle={{ gap: screenStyles.content.gap }}

@@ -7,6 +7,20 @@ async function openRegionPicker({ t, tap }) {
   await tap(labelParts.sort((first, second) => second.length - first.length)[0].trim());
 }
 
+async function openCountryPicker(app) {
+  await openRemovalGuide(app);
+  await app.tap(app.t('guide:country.adviceFor', { country: app.t('countries:DE') }));
+}
+
+/** Makes the next render that formats a date throw. */
+async function causeRenderError({ page, t, tap }) {
+  await page.evaluate(() =>
+    Object.defineProperty(Intl.DateTimeFormat.prototype, 'format', { value: undefined }),
+  );
+  await tap(t('settings:title'));
+  await page.getByText(t('crash.title')).waitFor();
+}
+
 async function chooseRegion(app, regionId) {
   await openRegionPicker(app);
   await app.tap(app.t(`regions:${regionId}.name`), 'radio');
@@ -22,6 +36,7 @@ const openWarningSigns = ({ t, tap }) => tap(t('guide:home.warningSignsHint'));
 
 export const screenStates = [
   { name: 'guide', options: inGermany },
+  { name: 'guide-wide', options: { ...inGermany, viewport: { width: 1280, height: 800 } } },
   { name: 'guide-japan', options: inMay, reach: (app) => chooseRegion(app, 'japanKorea') },
   { name: 'guide-general', options: inMay, reach: (app) => chooseRegion(app, 'general') },
   {
@@ -44,12 +59,14 @@ export const screenStates = [
   { name: 'removal', options: inGermany, reach: openRemovalGuide },
   { name: 'removal-freeze', options: { timezoneId: 'Australia/Sydney' }, reach: openRemovalGuide },
   { name: 'removal-clinic', options: { timezoneId: 'Asia/Seoul' }, reach: openRemovalGuide },
+  { name: 'removal-hook', options: { timezoneId: 'Europe/Paris' }, reach: openRemovalGuide },
+  { name: 'removal-country-picker', options: inGermany, reach: openCountryPicker },
   {
-    name: 'removal-country-picker',
+    name: 'removal-country-no-match',
     options: inGermany,
     reach: async (app) => {
-      await openRemovalGuide(app);
-      await app.tap(app.t('guide:country.changeHint'));
+      await openCountryPicker(app);
+      await app.page.getByRole('textbox').fill('Atlantis');
     },
   },
   { name: 'warning-signs', reach: openWarningSigns },
@@ -58,4 +75,5 @@ export const screenStates = [
     options: { timezoneId: 'Asia/Bangkok' },
     reach: openWarningSigns,
   },
+  { name: 'crash', reach: causeRenderError },
 ];

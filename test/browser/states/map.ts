@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+import { EMPTY_QUEUE, MAX_REPORTS_PER_DAY } from '../../../src/data/sightings/reports/reportQueue';
 import { freiburgOptions, openMap, openReportPreview, waitForMap } from '../mapSteps';
 
 async function openAreaList(app) {
@@ -30,6 +32,18 @@ async function openMapWithReply(app, handleRoute, expectedKey) {
   await app.page.getByText(app.t(expectedKey)).waitFor();
   await waitForMap(app);
 }
+
+/** Relaunches with a stored report queue that has `fields`, and opens the map. */
+async function openMapWithQueue(app, fields) {
+  await app.page.evaluate(
+    (value) => localStorage.setItem('bracken/reportQueue', value),
+    JSON.stringify({ ...EMPTY_QUEUE, ...fields }),
+  );
+  await app.page.reload();
+  await openMap(app);
+}
+
+const today = DateTime.now().setZone(freiburgOptions.timezoneId).toISODate();
 
 const reachers = {
   'map-region': openMap,
@@ -81,6 +95,12 @@ const reachers = {
     await app.page.getByText(app.t('map:report.sentTitle')).waitFor();
   },
   'map-report-queued': queueReport,
+  'map-report-dropped': (app) =>
+    openMapWithQueue(app, { dropped: [{ id: 'dropped', date: today, reason: 'rejected' }] }),
+  'map-report-limit': async (app) => {
+    await openMapWithQueue(app, { dailyCount: { date: today, count: MAX_REPORTS_PER_DAY } });
+    await app.tap(app.t('map:report.title'));
+  },
 };
 
 export const screenStates = Object.entries(reachers).map(([name, reach]) => ({

@@ -37,6 +37,23 @@ function createSettingsState(name, labelKeys, options = {}) {
 
 export const screenStates = [
   { name: 'paywall-welcome', options: firstLaunch },
+  {
+    name: 'paywall-welcome-wide',
+    options: { ...firstLaunch, viewport: { width: 1280, height: 800 } },
+  },
+  {
+    name: 'paywall-welcome-removal',
+    options: firstLaunch,
+    reach: ({ t, tap }) => tap(t('paywall:firstAid.shortcut')),
+  },
+  {
+    name: 'paywall-lifetime',
+    options: firstLaunch,
+    async reach(app) {
+      await acceptDisclaimer(app);
+      await app.tap(app.t('paywall:plans.lifetime'), 'radio');
+    },
+  },
   { name: 'paywall-trial', options: firstLaunch, reach: acceptDisclaimer },
   { name: 'paywall-expired-trial', options: expiredTrial },
   { name: 'paywall-overdue', options: { scenario: 'subscription-overdue' } },

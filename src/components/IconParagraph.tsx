@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { IconName } from '../Icon';
-import { IconCircle } from '../IconCircle';
-import { Text } from '../Text';
-import { useTheme } from '../../context/ThemeContext';
-import { spacing } from '../../data/theme/layout';
+import { useTheme } from '../context/ThemeContext';
+import { spacing } from '../data/theme/layout';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
 
 interface IconParagraphProps {
   icon: IconName;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../Notice';
+import { Notice } from './Notice';
 
 export function DisclaimerNotice(): ReactElement {
   const { t } = useTranslation('legal');

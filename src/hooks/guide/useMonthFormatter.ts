@@ -1,4 +1,4 @@
-import { useFormatters } from '../../hooks/useFormatters';
+import { useFormatters } from '../useFormatters';
 
 type MonthFormatter = (monthIndex: number, style?: 'month' | 'monthInitial') => string;
 
