@@ -86,7 +86,7 @@ test('a credited package opens its licence text', async () => {
   await openSettings();
 
   await press(/^Credits/);
-  await press('react, MIT');
+  await press('@babel/runtime, MIT');
 
   expect(screen.getByText(/^Permission is hereby granted/)).toBeOnTheScreen();
 });
