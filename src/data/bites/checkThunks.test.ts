@@ -65,6 +65,18 @@ test('a general symptom is written only to the same person’s running watches',
   expect(writtenKeys).toEqual([getBiteKey(bites[1].id), getBiteKey(bites[0].id)]);
 });
 
+test.each([
+  ['rash', mia],
+  ['expandingRedness', mia],
+  ['biteSwelling', { kind: 'pet', name: 'Bruno' }],
+])('the skin sign %s is written to its own bite only', async (symptom, subject) => {
+  const { bites, answer, getChecks } = await launchWithBites([{ subject }, { subject }]);
+
+  await answer(bites[0], addSymptom(symptom));
+
+  expect(bites.map(getChecks)).toMatchObject([[{ symptoms: [symptom] }], []]);
+});
+
 test('a general symptom is not written to a bite that had not yet happened', async () => {
   const { bites, answer, getChecks } = await launchWithBites([{}, { daysAgo: 0 }]);
 

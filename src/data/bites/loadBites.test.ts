@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { createServicesWithBites } from '../../../test/biteLog';
 import { createTestServices } from '../../../test/createTestServices';
 import { flushPromises, launchStore } from '../../../test/launchStore';
@@ -11,6 +12,7 @@ const failure = new Error('The database is locked.');
 describe.each([
   ['truncated', (text) => text.slice(0, 20)],
   ['empty', () => ''],
+  ['under another bite’s key', (text) => JSON.stringify({ ...JSON.parse(text), id: createUuid() })],
   ['from a later release', (text) => text.replace('"schemaVersion":1', '"schemaVersion":2')],
 ])('a record that is %s', (_name, damageText) => {
   let services, bites, key, damagedText, store;

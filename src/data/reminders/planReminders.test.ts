@@ -23,6 +23,12 @@ test('a day that is already answered has no reminder', () => {
   expect(first.watchDays).toEqual([{ biteId: bite.id, day: 5 }]);
 });
 
+test('a closed watch has no reminder', () => {
+  const closedBite = { ...bite, isClosed: true };
+
+  expect(planReminders([closedBite], 19, inBerlin('2027-05-14T10:00'))).toEqual([]);
+});
+
 test('a completed watch has no reminder', () => {
   expect(planReminders([bite], 19, inBerlin('2027-06-10T00:00'))).toEqual([]);
 });
