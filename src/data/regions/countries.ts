@@ -139,7 +139,6 @@ const countries = {
   },
   HU: {
     emergencyNumber: '112',
-    nonEmergencyNumber: '1830',
     healthServiceUrls: { hu: 'https://nngyk.gov.hu' },
   },
   SI: { emergencyNumber: '112', healthServiceUrls: { sl: 'https://nijz.si' } },
@@ -272,12 +271,10 @@ const countries = {
   BO: { emergencyNumber: '118', healthServiceUrls: PAHO_URLS },
   PE: {
     emergencyNumber: '106',
-    nonEmergencyNumber: '113',
     healthServiceUrls: { es: 'https://www.gob.pe/minsa' },
   },
   CL: {
     emergencyNumber: '131',
-    nonEmergencyNumber: '600 360 7777',
     healthServiceUrls: { es: 'https://www.minsal.cl' },
   },
   AU: {
