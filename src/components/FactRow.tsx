@@ -6,29 +6,20 @@ import { Text } from './Text';
 interface FactRowProps {
   label: string;
   value: string;
-  /** A smaller line below the value. */
-  detail?: string;
   /** For a `value` that is a Latin name. */
   isItalic?: boolean;
 }
 
 /** A label and its value on one line, or one below the other when they do not fit. */
-export function FactRow({ label, value, detail, isItalic }: FactRowProps): ReactElement {
+export function FactRow({ label, value, isItalic }: FactRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <Text variant="callout" color="textSecondary" style={styles.text}>
         {label}
       </Text>
-      <View style={styles.text}>
-        <Text variant="callout" isItalic={isItalic}>
-          {value}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="textSecondary">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="callout" isItalic={isItalic} style={styles.text}>
+        {value}
+      </Text>
     </View>
   );
 }

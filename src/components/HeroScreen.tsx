@@ -42,6 +42,9 @@ export function HeroScreen({
   const insets = useSafeAreaInsets();
   const headlineWidth = useHeadlineWidth();
   const [measuredHeight, setMeasuredHeight] = useState(heroHeight);
+  const columnEndX = (width + contentWidth) / 2 + spacing.lg;
+  // Large text needs the full width, so the scenery moves out of the column.
+  const sceneX = columnEndX + (isLargeText ? 1.5 * SCENERY_WIDTH : 0);
   const background = { backgroundColor: colors.background };
   return (
     // The hero's colour shows behind the status bar, and above the content when it bounces.
@@ -58,11 +61,7 @@ export function HeroScreen({
           onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
         >
           <View style={StyleSheet.absoluteFill}>
-            {/* Large text needs the full width, so the scenery moves off the right edge. */}
-            <Landscape
-              width={isLargeText ? width + 1.5 * SCENERY_WIDTH : width}
-              height={measuredHeight}
-            />
+            <Landscape width={width} height={measuredHeight} sceneX={sceneX} />
           </View>
           <View style={[styles.toolbar, { width: contentWidth }]}>{toolbar}</View>
           <View style={{ width: contentWidth }}>

@@ -35,12 +35,15 @@ const SCENE_HEIGHT = 290;
 interface LandscapeProps extends IllustrationProps {
   width: number;
   height: number;
+  /** The x coordinate of the tallest frond. The sun is to its left. */
+  sceneX: number;
 }
 
-/** Hills, sun and bracken, anchored at the bottom right. The left side stays dark for white text. */
+/** Hills, sun and bracken, anchored at the bottom. The left side stays dark for white text. */
 export const Landscape = memo(function Landscape({
   width,
   height,
+  sceneX,
   label,
 }: LandscapeProps): ReactElement {
   const { isDark, colors } = useTheme();
@@ -56,21 +59,21 @@ export const Landscape = memo(function Landscape({
         </LinearGradient>
       </Defs>
       <Rect width={width} height={height} fill={`url(#${skyId})`} />
-      <G transform={`translate(${width} ${height}) scale(${scale})`}>
+      <G transform={`translate(${sceneX} ${height}) scale(${scale})`}>
         <Circle cx={-70} cy={-152} r={88} fill={palette.glow} opacity={0.05} />
         <Circle cx={-70} cy={-152} r={60} fill={palette.glow} opacity={0.09} />
         <Circle cx={-70} cy={-152} r={36} fill={palette.sun} />
         <Path
-          d="M-330 -40C-230 -48 -190 -104 -130 -116C-90 -124 -50 -112 0 -142V0H-330Z"
+          d="M-330 -40C-230 -48 -190 -104 -130 -116C-90 -124 -50 -112 0 -142C90 -190 260 -70 420 -40V0H-330Z"
           fill={palette.farHill}
         />
         <Path
-          d="M-1400 -30C-700 -30 -480 -86 -330 -66C-220 -50 -130 -74 0 -104V0H-1400Z"
+          d="M-3000 -30H-1400C-700 -30 -480 -86 -330 -66C-220 -50 -130 -74 0 -104C170 -140 400 -50 900 -70L3000 -30V0H-3000Z"
           fill={palette.middleHill}
         />
         <Frond x={-72} y={-18} length={104} lean={-30} color={palette.backFrond} />
         <Path
-          d="M-1400 -24C-600 -20 -420 -56 -280 -40C-180 -30 -90 -42 0 -60V0H-1400Z"
+          d="M-3000 -24H-1400C-600 -20 -420 -56 -280 -40C-180 -30 -90 -42 0 -60C150 -88 420 -30 900 -40L3000 -24V0H-3000Z"
           fill={palette.nearHill}
         />
         <Frond x={-44} y={18} length={130} lean={-42} color={palette.middleFrond} />

@@ -9,7 +9,7 @@ const fontFamilies = {
 
 /** `maxScale` limits the system's text size: body text doubles, and large text grows less. */
 const textVariants = {
-  display: { font: 'heading', size: 62, lineHeight: 72, maxScale: 1 },
+  display: { font: 'heading', size: 44, lineHeight: 52, maxScale: 1 },
   largeTitle: { font: 'heading', size: 34, lineHeight: 41, maxScale: 1.15 },
   title: { font: 'heading', size: 28, lineHeight: 34, maxScale: 1.35 },
   heading: { font: 'heading', size: 22, lineHeight: 28, maxScale: 1.65 },

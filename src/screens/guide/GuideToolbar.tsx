@@ -15,7 +15,7 @@ export function GuideToolbar({
   onOpenRegionPicker,
   onOpenSettings,
 }: GuideToolbarProps): ReactElement {
-  const { t } = useTranslation('guide');
+  const { t } = useTranslation(['guide', 'settings']);
   const isAutomatic = useAppSelector((state) => selectSettings(state).regionMode === 'auto');
   return (
     <>
@@ -26,7 +26,7 @@ export function GuideToolbar({
         spokenLabel={t('home.changeRegion', { region: regionName })}
         onPress={onOpenRegionPicker}
       />
-      <HeroIconButton icon="cog-outline" label={t('home.openSettings')} onPress={onOpenSettings} />
+      <HeroIconButton icon="cog-outline" label={t('settings:title')} onPress={onOpenSettings} />
     </>
   );
 }

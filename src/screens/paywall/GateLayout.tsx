@@ -56,7 +56,7 @@ export function GateLayout({ action, children }: GateLayoutProps): ReactElement 
       }
       headline={
         <>
-          <Text role="heading" variant="largeTitle" color="onHero">
+          <Text role="heading" variant="display" color="onHero">
             {displayName}
           </Text>
           <Text variant="callout" color="onHero" maxScale={1.5}>

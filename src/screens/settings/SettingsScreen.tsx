@@ -20,7 +20,7 @@ import { PremiumCard } from './PremiumCard';
 import { ReminderTimeSheet } from './ReminderTimeSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation(['settings', 'legal']);
+  const { t } = useTranslation(['settings', 'guide', 'legal']);
   const { formatHour } = useFormatters();
   const { regionMode, reminderHour } = useAppSelector(selectSettings);
   const language = useAppSelector(selectLanguage);
@@ -41,7 +41,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
         <ListRow
           icon="map-marker-outline"
-          title={t('region.title')}
+          title={t('guide:regionPicker.title')}
           subtitle={
             regionMode === 'auto' ? t('region.automatic', { region: region.name }) : region.name
           }
