@@ -14,8 +14,8 @@ async function getStatusCodes(api, requests) {
   return statusCodes;
 }
 
-const fromAddress = (remoteAddress) => ({ remoteAddress });
-const viaProxy = (forwardedFor) => ({
+const createDirectRequest = (remoteAddress) => ({ remoteAddress });
+const createProxiedRequest = (forwardedFor) => ({
   remoteAddress: '192.0.2.1',
   headers: { 'x-forwarded-for': forwardedFor },
 });
@@ -38,24 +38,29 @@ test('answers 429 to a read over the limit', async (context) => {
 test('counts IPv4 addresses separately, also when they are mapped to IPv6', async (context) => {
   const api = await createTestApi(context, { rateLimits });
   const addresses = ['192.0.2.1', '::ffff:192.0.2.2', '::ffff:192.0.2.3', '::ffff:192.0.2.1'];
-  assert.deepEqual(await getStatusCodes(api, addresses.map(fromAddress)), [204, 204, 204, 429]);
+  assert.deepEqual(
+    await getStatusCodes(api, addresses.map(createDirectRequest)),
+    [204, 204, 204, 429],
+  );
 });
 
 test('counts an IPv6 /64 as one client', async (context) => {
   const api = await createTestApi(context, { rateLimits });
   const addresses = ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', '2001:db8:0:2::1'];
-  assert.deepEqual(await getStatusCodes(api, addresses.map(fromAddress)), [204, 429, 204]);
+  assert.deepEqual(await getStatusCodes(api, addresses.map(createDirectRequest)), [204, 429, 204]);
 });
 
 test('ignores X-Forwarded-For by default', async (context) => {
   const api = await createTestApi(context, { rateLimits });
-  const requests = ['198.51.100.1', '198.51.100.2'].map(viaProxy);
+  const requests = ['198.51.100.1', '198.51.100.2'].map(createProxiedRequest);
   assert.deepEqual(await getStatusCodes(api, requests), [204, 429]);
 });
 
 test('counts the address that a trusted proxy appended', async (context) => {
   const api = await createTestApi(context, { rateLimits, trustedProxies: ['192.0.2.0/24'] });
-  const requests = ['198.51.100.1', '198.51.100.2', '203.0.113.9, 198.51.100.2'].map(viaProxy);
+  const requests = ['198.51.100.1', '198.51.100.2', '203.0.113.9, 198.51.100.2'].map(
+    createProxiedRequest,
+  );
   assert.deepEqual(await getStatusCodes(api, requests), [204, 204, 429]);
 });
 

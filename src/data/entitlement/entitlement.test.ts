@@ -3,8 +3,8 @@ import { DateTime } from 'luxon';
 import { createEntitlement, isEntitled, observeClock } from './entitlement';
 
 const checkedAt = DateTime.fromISO('2027-03-25T12:00', { zone: 'Europe/Berlin' });
-const afterHours = (hours) => checkedAt.plus({ hours });
-const boundary = afterHours(7 * 24);
+const addHoursToCheck = (hours) => checkedAt.plus({ hours });
+const boundary = addHoursToCheck(7 * 24);
 const times = {
   'at the check': checkedAt,
   '1 ms before 7 days': boundary.minus(1),
@@ -41,14 +41,14 @@ test('the time zone does not move the boundary', () => {
 
 test('setting the clock back does not revive an expired check', () => {
   const expired = observeClock(createEntitlement('monthly', checkedAt), boundary);
-  expect(isEntitled(expired, afterHours(1))).toBe(false);
+  expect(isEntitled(expired, addHoursToCheck(1))).toBe(false);
 });
 
 test('setting the clock back leaves only the remaining grace period', () => {
-  const sixDaysOld = observeClock(createEntitlement('trial', checkedAt), afterHours(6 * 24));
-  const rolledBack = observeClock(sixDaysOld, afterHours(-1000));
-  expect(isEntitled(rolledBack, afterHours(-1000 + 23))).toBe(true);
-  expect(isEntitled(rolledBack, afterHours(-1000 + 24))).toBe(false);
+  const sixDaysOld = observeClock(createEntitlement('trial', checkedAt), addHoursToCheck(6 * 24));
+  const rolledBack = observeClock(sixDaysOld, addHoursToCheck(-1000));
+  expect(isEntitled(rolledBack, addHoursToCheck(-1000 + 23))).toBe(true);
+  expect(isEntitled(rolledBack, addHoursToCheck(-1000 + 24))).toBe(false);
 });
 
 test('only forward clock movement counts, for any sequence of readings', () => {

@@ -4,19 +4,21 @@ import { createSampleBite, createSampleCheck } from '../../../dev/samples/sample
 import { dateTimeArbitrary, timeZoneArbitrary } from '../../../test/timeArbitraries';
 import { planReminders } from './planReminders';
 
-const inBerlin = (time) => DateTime.fromISO(time, { zone: 'Europe/Berlin' });
-const bite = createSampleBite(inBerlin('2027-05-11T12:00'));
+const parseBerlinTime = (time) => DateTime.fromISO(time, { zone: 'Europe/Berlin' });
+const bite = createSampleBite(parseBerlinTime('2027-05-11T12:00'));
 
 test.each([
   ['18:59', 27],
   ['19:00', 26],
   ['19:01', 26],
 ])('a bite of three days ago, planned at %s, has %i reminders', (time, expectedCount) => {
-  expect(planReminders([bite], 19, inBerlin(`2027-05-14T${time}`))).toHaveLength(expectedCount);
+  expect(planReminders([bite], 19, parseBerlinTime(`2027-05-14T${time}`))).toHaveLength(
+    expectedCount,
+  );
 });
 
 test('a day that is already answered has no reminder', () => {
-  const now = inBerlin('2027-05-14T10:00');
+  const now = parseBerlinTime('2027-05-14T10:00');
 
   const [first] = planReminders([{ ...bite, checks: [createSampleCheck(now)] }], 19, now);
 
@@ -26,19 +28,19 @@ test('a day that is already answered has no reminder', () => {
 test('a closed watch has no reminder', () => {
   const closedBite = { ...bite, isClosed: true };
 
-  expect(planReminders([closedBite], 19, inBerlin('2027-05-14T10:00'))).toEqual([]);
+  expect(planReminders([closedBite], 19, parseBerlinTime('2027-05-14T10:00'))).toEqual([]);
 });
 
 test('a completed watch has no reminder', () => {
-  expect(planReminders([bite], 19, inBerlin('2027-06-10T00:00'))).toEqual([]);
+  expect(planReminders([bite], 19, parseBerlinTime('2027-06-10T00:00'))).toEqual([]);
 });
 
 test('an hour that daylight saving skips moves to the next one', () => {
-  const now = inBerlin('2027-03-27T12:00');
+  const now = parseBerlinTime('2027-03-27T12:00');
 
   const [first] = planReminders([createSampleBite(now)], 2, now);
 
-  expect(first.triggerTime).toBe(inBerlin('2027-03-28T03:00').toMillis());
+  expect(first.triggerTime).toBe(parseBerlinTime('2027-03-28T03:00').toMillis());
 });
 
 describe('for any bites, hour and time zones', () => {

@@ -4,11 +4,11 @@ import { resumeApp } from '../device/lifecycle';
 import { submitReport } from './reports/reportThunks';
 
 const report = { cellCentreLat: 47.995, cellCentreLon: 7.852713, date: '2027-05-14' };
-const respondWith = (status, headers) => async () => new Response(null, { status, headers });
+const createResponder = (status, headers) => async () => new Response(null, { status, headers });
 
 beforeEach(() => jest.useFakeTimers());
 
-async function launch(respond) {
+async function launchWithServer(respond) {
   const services = await createTestServices();
   services.server.fetch.mockImplementation(respond);
   const store = await launchStore(services);
@@ -16,27 +16,34 @@ async function launch(respond) {
     services.clock.advanceTime({ milliseconds });
     await jest.advanceTimersByTimeAsync(milliseconds);
   }
-  async function submit() {
+  async function queueReport() {
     await store.dispatch(submitReport(report));
     await advanceTime();
   }
-  async function resume() {
+  async function resumeStore() {
     store.dispatch(resumeApp());
     await advanceTime();
   }
   const getQueue = () => store.getState().sightings.queue;
-  return { services, fetch: services.server.fetch, advanceTime, submit, resume, getQueue };
+  return {
+    services,
+    fetch: services.server.fetch,
+    advanceTime,
+    queueReport,
+    resumeStore,
+    getQueue,
+  };
 }
 
 test.each([429, 500, 503])('status %i keeps the report queued', async (status) => {
-  const { submit, getQueue } = await launch(respondWith(status));
-  await submit();
+  const { queueReport, getQueue } = await launchWithServer(createResponder(status));
+  await queueReport();
   expect(getQueue().pending).toHaveLength(1);
 });
 
 test('the retry delay doubles', async () => {
-  const { submit, advanceTime, fetch } = await launch(respondWith(503));
-  await submit();
+  const { queueReport, advanceTime, fetch } = await launchWithServer(createResponder(503));
+  await queueReport();
   const attemptCounts = [];
   for (const milliseconds of [14_999, 1, 29_999, 1]) {
     await advanceTime(milliseconds);
@@ -46,19 +53,21 @@ test('the retry delay doubles', async () => {
 });
 
 test('a resume retries at once', async () => {
-  const { submit, resume, fetch, getQueue } = await launch(respondWith(503));
-  await submit();
-  fetch.mockImplementation(respondWith(204));
-  await resume();
+  const { queueReport, resumeStore, fetch, getQueue } = await launchWithServer(
+    createResponder(503),
+  );
+  await queueReport();
+  fetch.mockImplementation(createResponder(204));
+  await resumeStore();
   expect(getQueue().pending).toEqual([]);
 });
 
 test('Retry-After is honoured, also across a resume', async () => {
-  const { submit, resume, advanceTime, fetch } = await launch(
-    respondWith(429, { 'Retry-After': '600' }),
+  const { queueReport, resumeStore, advanceTime, fetch } = await launchWithServer(
+    createResponder(429, { 'Retry-After': '600' }),
   );
-  await submit();
-  await resume();
+  await queueReport();
+  await resumeStore();
   await advanceTime(599_000);
   expect(fetch).toHaveBeenCalledTimes(1);
   await advanceTime(1000);
@@ -66,19 +75,19 @@ test('Retry-After is honoured, also across a resume', async () => {
 });
 
 test('a clock that is set back does not prolong Retry-After', async () => {
-  const { services, submit, advanceTime, fetch } = await launch(
-    respondWith(429, { 'Retry-After': '600' }),
+  const { services, queueReport, advanceTime, fetch } = await launchWithServer(
+    createResponder(429, { 'Retry-After': '600' }),
   );
-  await submit();
+  await queueReport();
   services.clock.advanceTime({ days: -3 });
   await advanceTime(600_000);
   expect(fetch).toHaveBeenCalledTimes(2);
 });
 
 test('a queue that could not be read at launch is sent on resume', async () => {
-  const { services, submit, fetch } = await launch(respondWith(204));
+  const { services, queueReport, fetch } = await launchWithServer(createResponder(204));
   services.connectivity.setOnline(false);
-  await submit();
+  await queueReport();
   const getItem = services.storage.getItem.getMockImplementation();
   services.storage.getItem.mockRejectedValue(new Error('The database is locked.'));
   const store = await launchStore(services);
@@ -92,9 +101,11 @@ test('a queue that could not be read at launch is sent on resume', async () => {
 });
 
 test('a second store in the same process does not cause a second delivery', async () => {
-  const { services, submit, advanceTime, fetch } = await launch(respondWith(503));
-  await submit();
-  fetch.mockImplementation(respondWith(204));
+  const { services, queueReport, advanceTime, fetch } = await launchWithServer(
+    createResponder(503),
+  );
+  await queueReport();
+  fetch.mockImplementation(createResponder(204));
 
   // Android can recreate the activity, and with it the store, while the first one awaits its retry.
   await launchStore(services);
@@ -104,31 +115,33 @@ test('a second store in the same process does not cause a second delivery', asyn
 });
 
 test('a resume during a slow request does not send the report twice', async () => {
-  const { submit, resume, advanceTime, fetch } = await launch(
-    () => new Promise((resolve) => setTimeout(() => resolve(respondWith(204)()), 5000)),
+  const { queueReport, resumeStore, advanceTime, fetch } = await launchWithServer(
+    () => new Promise((resolve) => setTimeout(() => resolve(createResponder(204)()), 5000)),
   );
-  await submit();
-  await resume();
+  await queueReport();
+  await resumeStore();
   await advanceTime(60_000);
   expect(fetch).toHaveBeenCalledTimes(1);
 });
 
 test('an accepted report is not sent again when its removal fails', async () => {
-  const { services, submit, advanceTime, fetch } = await launch(async () => {
+  const { services, queueReport, advanceTime, fetch } = await launchWithServer(async () => {
     services.storage.setItem.mockRejectedValue(new Error('disk full'));
-    return respondWith(204)();
+    return createResponder(204)();
   });
-  await submit();
+  await queueReport();
   await advanceTime(60_000);
   expect(fetch).toHaveBeenCalledTimes(1);
 });
 
 test('a rejected report does not hold up the next one', async () => {
-  const { services, submit, advanceTime, fetch, getQueue } = await launch(respondWith(204));
+  const { services, queueReport, advanceTime, fetch, getQueue } = await launchWithServer(
+    createResponder(204),
+  );
   services.connectivity.setOnline(false);
-  await submit();
-  await submit();
-  fetch.mockImplementationOnce(respondWith(422));
+  await queueReport();
+  await queueReport();
+  fetch.mockImplementationOnce(createResponder(422));
   services.connectivity.setOnline(true);
   await advanceTime();
   expect(getQueue()).toMatchObject({ pending: [], dropped: [{ reason: 'rejected' }] });
@@ -138,19 +151,21 @@ test.each([
   [14, 1],
   [15, 0],
 ])('after %i days offline, %i report is queued', async (days, expectedCount) => {
-  const { services, submit, resume, getQueue } = await launch(respondWith(204));
+  const { services, queueReport, resumeStore, getQueue } = await launchWithServer(
+    createResponder(204),
+  );
   services.connectivity.setOnline(false);
-  await submit();
+  await queueReport();
   services.clock.advanceTime({ days });
-  await resume();
+  await resumeStore();
   expect(getQueue().pending).toHaveLength(expectedCount);
 });
 
 test('the daily limit refuses a sixth report until the next day', async () => {
-  const { services, submit, fetch } = await launch(respondWith(204));
-  for (let reportCount = 0; reportCount < 5; reportCount++) await submit();
-  await expect(submit()).rejects.toThrow('already has 5 reports');
+  const { services, queueReport, fetch } = await launchWithServer(createResponder(204));
+  for (let reportCount = 0; reportCount < 5; reportCount++) await queueReport();
+  await expect(queueReport()).rejects.toThrow('already has 5 reports');
   services.clock.advanceTime({ days: 1 });
-  await submit();
+  await queueReport();
   expect(fetch).toHaveBeenCalledTimes(6);
 });

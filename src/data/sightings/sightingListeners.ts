@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { appLaunched, appResumed } from '../device/deviceSlice';
 import { createTaskQueue } from '../storage/createTaskQueue';
 import type { StartListening } from '../store';
-import { flushReportQueue } from './reports/reportThunks';
+import { flushReportQueue } from './reports/flushReportQueue';
 import { getRemainingMs, getRetryDelayMs } from './reports/retry';
 import { connectivityChanged, flushFinished, reportQueued } from './sightingsSlice';
 
