@@ -1,6 +1,6 @@
 import type { DiseaseId } from '../content/diseaseIds';
 import type { SpeciesId } from '../content/species';
-import type { Genus } from '../sightings/contract/genera';
+import { GENERA, type Genus } from '../sightings/contract/genera';
 import type { CountryCode } from './countries';
 
 export const REGION_IDS = [
@@ -307,14 +307,7 @@ export const REGIONS: Record<RegionId, RegionFacts> = {
     ],
     diseaseIds: [],
     rareDiseaseIds: [],
-    establishedGenera: [
-      'Ixodes',
-      'Dermacentor',
-      'Amblyomma',
-      'Rhipicephalus',
-      'Haemaphysalis',
-      'Hyalomma',
-    ],
+    establishedGenera: [...GENERA],
     bounds: [-130, -45, 155, 65],
   },
 };
