@@ -7,7 +7,6 @@ import {
   CameraScene,
   FailureScene,
   FurCheckScene,
-  LocationScene,
   NoBitesScene,
   NoReportsScene,
   OfflineScene,
@@ -15,7 +14,6 @@ import {
   PrivacyScene,
   SuccessScene,
   WatchCompletedScene,
-  WelcomeScene,
 } from './emptyState/scenes';
 
 const SCENES = {
@@ -23,11 +21,9 @@ const SCENES = {
   noReports: NoReportsScene,
   offline: OfflineScene,
   camera: CameraScene,
-  location: LocationScene,
   failure: FailureScene,
   success: SuccessScene,
   privacy: PrivacyScene,
-  welcome: WelcomeScene,
   furCheck: FurCheckScene,
   watchCompleted: WatchCompletedScene,
   photos: PhotosScene,

@@ -4,11 +4,9 @@ import { useTheme } from '../../context/ThemeContext';
 import { Canvas, type IllustrationProps } from './drawing/Canvas';
 import { useSvgId } from './drawing/useSvgId';
 import {
-  CheckBodyScene,
   CleanScene,
   ClinicScene,
   DisposeScene,
-  FragmentScene,
   GlovesScene,
   NoteScene,
 } from './removal/careScenes';
@@ -35,11 +33,9 @@ const SCENES = {
   cream: CreamScene,
   letDrop: LetDropScene,
   clinic: ClinicScene,
-  fragment: FragmentScene,
   clean: CleanScene,
   dispose: DisposeScene,
   note: NoteScene,
-  checkBody: CheckBodyScene,
   burn: BurnScene,
   oil: OilScene,
   squeeze: SqueezeScene,

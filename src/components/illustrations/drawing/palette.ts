@@ -12,6 +12,7 @@ export const palette = {
   wood: '#8A5A34',
   steel: '#A9B4B6',
   steelShade: '#6F7D81',
+  steelDark: '#4A575B',
   water: '#6FAFCB',
   ice: '#D5EBF2',
   skin: '#E9BC98',

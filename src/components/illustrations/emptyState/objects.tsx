@@ -16,19 +16,6 @@ export function CheckBadge({ transform }: ObjectProps): ReactElement {
   );
 }
 
-/** A map pin whose point is at the origin. */
-export function Pin({ transform }: ObjectProps): ReactElement {
-  return (
-    <G transform={transform}>
-      <Path
-        d="M0 0C-8 -12 -20 -22 -20 -36A20 20 0 0 1 20 -36C20 -22 8 -12 0 0Z"
-        fill={palette.amber}
-      />
-      <Circle cy={-36} r={8} fill={palette.paper} />
-    </G>
-  );
-}
-
 export function FoldedMap({ transform }: ObjectProps): ReactElement {
   return (
     <G transform={transform}>

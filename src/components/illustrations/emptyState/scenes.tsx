@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
+import { Circle, G, Path, Rect } from 'react-native-svg';
 import { Calendar } from '../drawing/Calendar';
 import { Dog, GOLDEN_COAT } from '../drawing/Dog';
 import { Frond } from '../drawing/Frond';
@@ -7,7 +7,7 @@ import { Line } from '../drawing/Line';
 import { Magnifier } from '../drawing/Magnifier';
 import { palette } from '../drawing/palette';
 import { PlainTick } from '../tick/PlainTick';
-import { CheckBadge, Cloud, FoldedMap, Pin, Sparkle } from './objects';
+import { CheckBadge, Cloud, FoldedMap, Sparkle } from './objects';
 
 // Scenes are drawn around the origin, in front of a backdrop whose ground is at y = 72.
 
@@ -61,16 +61,6 @@ export function CameraScene(): ReactElement {
   );
 }
 
-export function LocationScene(): ReactElement {
-  return (
-    <>
-      <FoldedMap transform="translate(0 28) scale(1.05 0.8)" />
-      <Ellipse cy={26} rx={24} ry={9} fill={palette.amber} opacity={0.3} />
-      <Pin transform="translate(0 26) scale(1.45)" />
-    </>
-  );
-}
-
 export function FailureScene(): ReactElement {
   return (
     <>
@@ -108,15 +98,6 @@ export function PrivacyScene(): ReactElement {
       <Rect x={-21} y={-6} width={42} height={34} rx={7} fill={palette.sun} />
       <Path d="M-2 11A4.5 4.5 0 1 1 2 11L3 19H-3Z" fill={palette.forest} />
     </G>
-  );
-}
-
-export function WelcomeScene(): ReactElement {
-  return (
-    <>
-      <Circle cx={6} cy={-10} r={46} fill={palette.sun} />
-      <Frond x={-26} y={76} length={140} lean={6} color={palette.green} />
-    </>
   );
 }
 

@@ -7,7 +7,7 @@ import { palette } from '../drawing/palette';
 
 const TICK_DARK = '#2E1F1A';
 const RIGHT_LEGS =
-  'M6 -19L16 -17L21 -10M9 -24L22 -25L29 -19M11 -29L24 -34L32 -31M12 -34L24 -43L30 -43';
+  'M7 -21L15 -21L19 -16M9 -26L21 -28L26 -24M11 -31L23 -37L29 -35M12 -36L23 -46L28 -47';
 
 /** Skin in cross-section. `lift` raises it to a peak under a pulled tick. */
 export function Skin({ lift = 0 }: { lift?: number }): ReactElement {

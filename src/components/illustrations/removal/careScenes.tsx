@@ -4,11 +4,9 @@ import { Calendar } from '../drawing/Calendar';
 import { Frond } from '../drawing/Frond';
 import { createDotsPath } from '../drawing/geometry';
 import { Line } from '../drawing/Line';
-import { Magnifier } from '../drawing/Magnifier';
 import { palette } from '../drawing/palette';
 import { Person } from '../drawing/Person';
 import { PlainTick } from '../tick/PlainTick';
-import { Skin } from './bite';
 import { OpenHand } from './hands';
 import { Drop } from './tools';
 
@@ -18,9 +16,6 @@ const PERSON_COLORS = {
   clothes: palette.leaf,
   contour: '#AC724C',
 };
-/** Armpits and groin from the front; hairline, ears and backs of the knees from behind. */
-const FRONT_MARKERS = createDotsPath('-33,114 33,114 0,206 0,162', 12);
-const BACK_MARKERS = createDotsPath('0,56 -21,32 21,32 -19,287 19,287 0,200', 12);
 const FOAM =
   createDotsPath('128,122 150,112 172,114 194,124 160,128', 15) +
   createDotsPath('110,128 210,130 140,136 180,138', 9);
@@ -51,26 +46,6 @@ export function ClinicScene(): ReactElement {
       <Frond x={260} y={160} length={56} lean={12} color={palette.green} />
       <Path d="M0 158Q160 146 320 158V180H0Z" fill={palette.leaf} />
     </>
-  );
-}
-
-export function FragmentScene(): ReactElement {
-  return (
-    <G transform="translate(108 138)">
-      <Skin />
-      <Line d="M0 -1V6" color={palette.ink} width={2.6} />
-      <Line d="M3 -8L34 -58M9 -2L66 -28" color={palette.forest} width={1.6} dashes="1 5" />
-      <Magnifier transform="translate(76 -76) scale(1.25) rotate(-28)">
-        <G transform="rotate(28)">
-          <Path d="M-37 0H37A37 37 0 0 1 -37 0Z" fill={palette.skin} />
-          <Path d="M-19 0H19C17 30 -17 30 -19 0Z" fill={palette.irritation} opacity={0.45} />
-          <Path
-            d="M-4 -4L0 -2L4 -5L3 3L5 2L2 10L4 9L0 19L-4 9L-2 10L-5 2L-3 3Z"
-            fill={palette.ink}
-          />
-        </G>
-      </Magnifier>
-    </G>
   );
 }
 
@@ -121,25 +96,6 @@ export function NoteScene(): ReactElement {
         <Circle cx={19} cy={290} r={10} fill={palette.forest} />
         <Circle cx={19} cy={290} r={26} fill="none" stroke={palette.forest} strokeWidth={6} />
       </G>
-    </>
-  );
-}
-
-export function CheckBodyScene(): ReactElement {
-  const marker = { fill: palette.sun, stroke: palette.forest, strokeWidth: 4 };
-  return (
-    <>
-      <G transform="translate(72 9) scale(0.41)">
-        <Person view="front" colors={PERSON_COLORS} />
-        <Path d={FRONT_MARKERS} {...marker} />
-      </G>
-      <G transform="translate(156 9) scale(0.41)">
-        <Person view="back" colors={PERSON_COLORS} />
-        <Path d={BACK_MARKERS} {...marker} />
-      </G>
-      <Magnifier transform="translate(248 78) scale(0.88)">
-        <PlainTick transform="rotate(18) scale(0.48)" />
-      </Magnifier>
     </>
   );
 }

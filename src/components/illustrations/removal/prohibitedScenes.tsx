@@ -45,7 +45,6 @@ export function OilScene(): ReactElement {
       />
       <AttachedTick />
       <DropperBottle transform="translate(22 -78) rotate(70) scale(0.85)" color={palette.amber} />
-
       <Drop transform="translate(71 -96)" color={palette.amber} />
     </ProhibitedScene>
   );

@@ -1,21 +1,44 @@
 import type { ReactElement } from 'react';
-import { Circle, G, Path, Rect } from 'react-native-svg';
+import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { createDotsPath } from '../drawing/geometry';
 import { Line } from '../drawing/Line';
 import { palette } from '../drawing/palette';
+import { useSvgId } from '../drawing/useSvgId';
 import { AttachedTick, Skin } from './bite';
-import { Arrow, Drop, DropperBottle, GrippedTick, Snowflake } from './tools';
+import { Arrow, Drop, DropperBottle, GrippedTick, Snowflake, TweezerTips } from './tools';
 
 const FROZEN_COLOR = '#8FA3AC';
 
+const LENS_RADIUS = 55;
+
+/** The lens shows what the side view hides: a tip on each side of the mouthparts. */
 export function GripScene(): ReactElement {
+  const clipId = useSvgId();
   return (
-    <G transform="translate(96 138)">
-      <Skin />
-      <Circle cy={-4} r={17} fill={palette.paper} opacity={0.7} />
-      <GrippedTick />
-      <Circle cy={-4} r={17} fill="none" stroke={palette.forest} strokeWidth={2} />
-    </G>
+    <>
+      <G transform="translate(164 146) scale(0.86)">
+        <Skin />
+        <GrippedTick />
+        <Circle cy={-4} r={13} fill="none" stroke={palette.forest} strokeWidth={2} />
+      </G>
+      <Line d="M154 137L111 104" color={palette.forest} width={2} />
+      <G transform="translate(68 68)">
+        <Defs>
+          <ClipPath id={clipId}>
+            <Circle r={LENS_RADIUS} />
+          </ClipPath>
+        </Defs>
+        <Circle r={LENS_RADIUS} fill={palette.paper} />
+        <G clipPath={`url(#${clipId})`}>
+          <G transform="translate(0 24) scale(1.45)">
+            <Skin />
+            <AttachedTick />
+            <TweezerTips />
+          </G>
+        </G>
+        <Circle r={LENS_RADIUS} fill="none" stroke={palette.forest} strokeWidth={3} />
+      </G>
+    </>
   );
 }
 

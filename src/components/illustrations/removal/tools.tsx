@@ -5,28 +5,49 @@ import { palette } from '../drawing/palette';
 import { AttachedTick } from './bite';
 import { CurledFingers, PinchingHand } from './hands';
 
-const TWEEZERS_TILT = 'translate(0 -5) rotate(-24)';
+const TWEEZERS_TILT = 'translate(0 -4) rotate(-17)';
+const HAND_POSITION = 'translate(112 -2)';
 
 /** A hand whose tweezers close around a tick's mouthparts at the skin. */
 export function GrippedTick({ isGloved }: { isGloved?: boolean }): ReactElement {
   return (
     <>
       <G transform={TWEEZERS_TILT}>
-        <G transform="translate(92 0)">
+        <G transform={HAND_POSITION}>
           <CurledFingers isGloved={isGloved} />
         </G>
-        <Path d="M-6 -5L48 -10Q100 -9 146 -4V1L48 -4L-6 -3.5Z" fill={palette.steelShade} />
+        <Path d="M-9 -5L58 -16Q110 -15 168 -5V0Q110 -8 58 -9L-9 -3Z" fill={palette.steelDark} />
       </G>
       <AttachedTick />
       <G transform={TWEEZERS_TILT}>
         <Path
-          d="M-8 -1L48 1L146 -3V3Q100 9 48 8L-8 1.5Z"
+          d="M-11 -2L58 1Q110 1 168 -5V2Q110 10 58 9L-11 0.5Z"
           fill={palette.steel}
-          stroke={palette.steelShade}
-          strokeWidth={0.8}
+          stroke={palette.steelDark}
+          strokeWidth={1.2}
+          strokeLinejoin="round"
         />
-        <PinchingHand transform="translate(92 0)" isGloved={isGloved} />
+        <PinchingHand transform={HAND_POSITION} isGloved={isGloved} />
       </G>
+    </>
+  );
+}
+
+/** The two tips of tweezers, closed on both sides of the mouthparts, level with the skin. */
+export function TweezerTips(): ReactElement {
+  return (
+    <>
+      {[1, -1].map((side) => (
+        <Path
+          key={side}
+          d="M2.6 -1.5V-5.5Q20 -11 29 -28Q36 -44 36 -70H46Q46 -40 37 -22Q26 -3 2.6 -1.5Z"
+          transform={`scale(${side} 1)`}
+          fill={palette.steel}
+          stroke={palette.steelDark}
+          strokeWidth={1}
+          strokeLinejoin="round"
+        />
+      ))}
     </>
   );
 }
