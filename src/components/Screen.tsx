@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { MAX_CONTENT_WIDTH, spacing } from '../data/theme/layout';
@@ -13,6 +19,7 @@ interface ScreenProps {
   /** False when the content is a list, which takes `screenStyles.content` for its container. */
   isScrollable?: boolean;
   scrollRef?: Ref<ScrollView>;
+  scrollProps?: Pick<ScrollViewProps, 'onLayout' | 'onScroll' | 'scrollEventThrottle'>;
   children: ReactNode;
 }
 
@@ -22,6 +29,7 @@ export function Screen({
   footer,
   isScrollable = true,
   scrollRef,
+  scrollProps,
   children,
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
@@ -39,6 +47,7 @@ export function Screen({
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={screenStyles.content}
+          {...scrollProps}
         >
           {content}
         </ScrollView>
