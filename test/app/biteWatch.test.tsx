@@ -73,6 +73,40 @@ describe('the daily check', () => {
 });
 
 describe('the seek-care card', () => {
+  const listHeadings = () =>
+    screen
+      .getAllByRole('heading')
+      .map(({ props }) => props.children)
+      .filter((text) => /today/.test(text));
+
+  test('follows the tiles when an answer brings it up', async () => {
+    await openBite((await createServicesWithBites([{}])).services);
+
+    await press('Fever', 'checkbox');
+
+    expect(listHeadings()).toEqual(['How are you today?', 'Contact a doctor today']);
+  });
+
+  test('leads the screen when the watch is opened again', async () => {
+    await openBite((await createServicesWithBites([{}])).services);
+    await press('Fever', 'checkbox');
+
+    await press('Back');
+    await press(/^Me · Right arm/);
+
+    expect(listHeadings()).toEqual(['Contact a doctor today', 'How are you today?']);
+  });
+
+  test('moves its bite to the top of the list', async () => {
+    const { services } = await createServicesWithBites([{ daysAgo: 1 }, { ...bruno, daysAgo: 9 }]);
+    await openBite(services, /^Bruno/);
+
+    await press('Limping', 'checkbox');
+    await press('Back');
+
+    expect(screen.getAllByText(/^(Me|Bruno) · /)[0]).toHaveTextContent('Bruno · Ear');
+  });
+
   test('names Lyme borreliosis for expanding redness', async () => {
     await openBite((await createServicesWithBites([{}])).services);
 
@@ -161,6 +195,22 @@ describe('reminders', () => {
     await press('Fever', 'checkbox');
 
     expect(screen.getByText('Contact a doctor today')).toBeVisible();
+  });
+
+  test('without premium, an answered check leads to the next one that is due', async () => {
+    const { services, bites } = await createServicesWithBites([{}, { ...bruno, daysAgo: 5 }], {
+      scenario: prepareExpiredTrial,
+    });
+    await renderApp(services);
+    await tapReminder(services);
+    await press('No symptoms');
+
+    await press(/Today’s check is due/);
+    await press('Nothing on the skin here');
+    await press(/^Bruno.*Today’s check is due/);
+    await press('No symptoms');
+
+    expect(getStoredBite(services, bites[1].id).checks).toHaveLength(1);
   });
 
   test('the banner for a denied permission goes once it is granted in the settings', async () => {

@@ -188,6 +188,22 @@ describe('key', () => {
     expect(screen.getByLabelText('Still possible: Dermacentor, Amblyomma')).toBeOnTheScreen();
   });
 
+  test('attaches the photo with the genus that it found', async () => {
+    const services = await showResult(UNCERTAIN, { scenario: prepareFamily });
+    await press('Compare with the guide');
+    for (const answer of ['Marbled or patterned', 'Short and blunt', 'Can’t tell', 'Can’t tell'])
+      await press(answer);
+
+    await press('Attach to bite');
+    await press(/^Mia/);
+
+    expect(findStoredBite(services, 'Mia')).toMatchObject({
+      genus: 'Dermacentor',
+      genusConfidence: null,
+      photoFileName: expect.any(String),
+    });
+  });
+
   test('shows the photo of the result that opened it', async () => {
     await showResult(UNCERTAIN);
 

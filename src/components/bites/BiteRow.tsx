@@ -3,14 +3,9 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
-import type { Bite, Subject } from '../../data/bites/bite';
-import {
-  getWatchDay,
-  getWatchStatus,
-  isCheckDue,
-  listChecksWithSymptoms,
-  WATCH_DAY_COUNT,
-} from '../../data/bites/watch';
+import type { Bite } from '../../data/bites/bite';
+import { getSeekCareTitle, needsCare } from '../../data/bites/seekCare';
+import { getWatchDay, getWatchStatus, isCheckDue, WATCH_DAY_COUNT } from '../../data/bites/watch';
 import type { CalendarDate } from '../../data/dates/calendarDate';
 import { selectToday } from '../../data/device/deviceSlice';
 import { spacing } from '../../data/theme/layout';
@@ -18,26 +13,20 @@ import { useBiteDate } from '../../hooks/bites/useBiteDate';
 import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import { useAppSelector } from '../../hooks/useStore';
 import { Badge } from '../Badge';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
 import { ListRow } from '../ListRow';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { SUBJECT_ICONS } from './subjectIcons';
 import { RING_SIZE, WatchRing } from './WatchRing';
-
-const subjectIcons: Record<Subject['kind'], IconName> = {
-  self: 'account-outline',
-  person: 'account-heart-outline',
-  pet: 'paw',
-};
 
 function getBadge(
   t: TFunction<'bites'>,
   bite: Bite,
   today: CalendarDate,
 ): ComponentProps<typeof Badge> {
-  if (listChecksWithSymptoms(bite).length > 0) {
-    const clinician = bite.subject.kind === 'pet' ? 'vet' : 'doctor';
-    return { tone: 'danger', icon: 'alert-circle', label: t(`seekCare.${clinician}.badge`) };
+  if (needsCare(bite)) {
+    return { tone: 'danger', icon: 'alert-circle', label: getSeekCareTitle(t, bite, false) };
   }
   return isCheckDue(bite, today)
     ? { tone: 'warning', icon: 'clock-outline', label: t('watch.due') }
@@ -62,7 +51,7 @@ export function BiteRow({ bite, onPress }: BiteRowProps): ReactElement {
     const subtitle = `${t(`watch.${status}`)} · ${date}`;
     return (
       <ListRow
-        icon={subjectIcons[bite.subject.kind]}
+        icon={SUBJECT_ICONS[bite.subject.kind]}
         title={title}
         subtitle={subtitle}
         onPress={onPress}

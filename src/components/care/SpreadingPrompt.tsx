@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Bite } from '../../data/bites/bite';
 import { answerCheck } from '../../data/bites/checkThunks';
 import { saveObservation } from '../../data/bites/observationThunks';
+import { getSeekCareTitle } from '../../data/bites/seekCare';
 import { getGrowthPrompt, type Measurement } from '../../data/care/growth';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useWidthFormatter } from '../../hooks/care/useWidthFormatter';
@@ -27,7 +28,8 @@ export function SpreadingPrompt({
   bite,
   showsConfirmation = false,
 }: SpreadingPromptProps): ReactElement | null {
-  const { t } = useTranslation(['care', 'bites', 'common']);
+  const { t } = useTranslation(['care', 'common']);
+  const { t: translateBites } = useTranslation('bites');
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
   const { formatDate } = useFormatters();
@@ -48,7 +50,7 @@ export function SpreadingPrompt({
   if (!prompt || (prompt.kind === 'confirmed' && !showsConfirmation)) return null;
   const { kind, earlier, later } = prompt;
   const isPet = bite.subject.kind === 'pet';
-  const clinician = isPet ? 'vet' : 'doctor';
+
   const message = t('spreading.growth', {
     earlierWidth: formatWidth(earlier.widthMillimetres),
     earlierDate: formatDate(earlier.date),
@@ -78,11 +80,7 @@ export function SpreadingPrompt({
     <Notice
       isAlert
       tone="danger"
-      title={
-        later.date >= today
-          ? t(`bites:seekCare.${clinician}.today`)
-          : t(`bites:seekCare.${clinician}.badge`)
-      }
+      title={getSeekCareTitle(translateBites, bite, later.date >= today)}
       message={message}
     >
       {!isPet && <CallButton country={currentCountry} line="nonEmergency" />}

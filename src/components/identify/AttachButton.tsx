@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectAllBites } from '../../data/bites/biteSelectors';
-import { stageIdentifiedTick } from '../../data/bites/biteThunks';
 import type { IdentifiedTick } from '../../data/bites/bitesSlice';
+import { stageIdentifiedTick } from '../../data/bites/biteThunks';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { Button, type ButtonProps } from '../Button';
 import { AttachSheet } from './AttachSheet';
@@ -10,10 +10,13 @@ import { AttachSheet } from './AttachSheet';
 /** The sheet lists the newest bites only, because it is not virtualized. */
 const MAXIMUM_LISTED_BITE_COUNT = 50;
 
-interface AttachButtonProps extends Pick<ButtonProps, 'variant'> {
-  tick: IdentifiedTick;
+export interface AttachHandlers {
   onStaged(stagedTickId: string): void;
   onAttached(biteId: string): void;
+}
+
+interface AttachButtonProps extends AttachHandlers, Pick<ButtonProps, 'variant'> {
+  tick: IdentifiedTick;
 }
 
 /** Asks which bite the tick belongs to. With an empty log it goes straight to a new bite. */

@@ -1,18 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Bite } from '../../data/bites/bite';
-import { attachIdentifiedTick } from '../../data/bites/biteThunks';
 import type { IdentifiedTick } from '../../data/bites/bitesSlice';
-import { describeBite } from '../../data/bites/describeBite';
+import { attachIdentifiedTick } from '../../data/bites/biteThunks';
+import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch } from '../../hooks/useStore';
+import { SUBJECT_ICONS } from '../bites/subjectIcons';
 import { Button } from '../Button';
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { SaveFailedNotice } from '../SaveFailedNotice';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+
+interface AttachRowProps {
+  bite: Bite;
+  tick: IdentifiedTick;
+  onPress(): void;
+}
+
+function AttachRow({ bite, tick, onPress }: AttachRowProps): ReactElement {
+  const { t } = useTranslation('identify');
+  const date = useFormatters().formatDateTime(bite.occurredAt);
+  const { genus } = bite;
+  const isGenusReplaced = genus && tick.genus && genus !== tick.genus;
+  return (
+    <ListRow
+      icon={SUBJECT_ICONS[bite.subject.kind]}
+      title={useBiteTitle(bite)}
+      subtitle={isGenusReplaced ? `${date}\n${t('attach.replacesGenus', { genus })}` : date}
+      onPress={onPress}
+    />
+  );
+}
 
 interface AttachSheetProps {
   isVisible: boolean;
@@ -32,8 +54,7 @@ export function AttachSheet({
   onAttached,
 }: AttachSheetProps): ReactElement {
   const { t } = useTranslation('identify');
-  const { t: translateBite } = useTranslation('bites');
-  const { formatDateTime } = useFormatters();
+
   const dispatch = useAppDispatch();
 
   const attachment = useAsyncAction(async ({ id, genus, genusConfidence }: Bite) => {
@@ -43,12 +64,6 @@ export function AttachSheet({
     );
     onAttached(id);
   });
-
-  function getSubtitle({ occurredAt, genus }: Bite): string {
-    const date = formatDateTime(occurredAt);
-    const isGenusReplaced = genus && tick.genus && genus !== tick.genus;
-    return isGenusReplaced ? `${date}\n${t('attach.replacesGenus', { genus })}` : date;
-  }
 
   return (
     <Sheet
@@ -61,15 +76,9 @@ export function AttachSheet({
       <Text role="heading" variant="calloutStrong" color="textSecondary">
         {t('attach.existingBites')}
       </Text>
-      <ListGroup>
+      <ListGroup initialRowCount={6}>
         {bites.map((bite) => (
-          <ListRow
-            key={bite.id}
-            icon={bite.subject.kind === 'pet' ? 'paw' : 'account-outline'}
-            title={describeBite(translateBite, bite)}
-            subtitle={getSubtitle(bite)}
-            onPress={() => attachment.run(bite)}
-          />
+          <AttachRow key={bite.id} bite={bite} tick={tick} onPress={() => attachment.run(bite)} />
         ))}
       </ListGroup>
     </Sheet>

@@ -6,8 +6,8 @@ import { GENERA, type Genus } from '../../data/sightings/contract/genera';
 import { radius, spacing } from '../../data/theme/layout';
 import { useContentWidth } from '../../hooks/useContentWidth';
 import { IconCircle } from '../IconCircle';
+import { TickThumbnail } from '../TickThumbnail';
 import { Touchable } from '../Touchable';
-import { GenusThumbnail } from './GenusThumbnail';
 import { StillImage } from './StillImage';
 
 const GAP = 6;
@@ -53,7 +53,7 @@ export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactEleme
       >
         {GENERA.map((genus) => (
           <View key={genus} style={!genera.includes(genus) && styles.excluded}>
-            <GenusThumbnail genus={genus} size={tileSide} />
+            <TickThumbnail genus={genus} size={tileSide} />
           </View>
         ))}
       </View>

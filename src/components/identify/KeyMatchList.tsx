@@ -1,16 +1,21 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyMatches } from '../../data/identification/tickKey';
 import type { Genus } from '../../data/sightings/contract/genera';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useRegion } from '../../hooks/useRegion';
+import { Footnote } from '../Footnote';
 import { Notice } from '../Notice';
 import { SectionHeading } from '../SectionHeading';
-import { Text } from '../Text';
-import { GenusCard } from './GenusCard';
+import { KeyMatch } from './KeyMatch';
+
+interface KeyMatchListProps {
+  matches: KeyMatches;
+  renderAction(genus: Genus): ReactNode;
+}
 
 /** The genera that remain after the last question, those of the user's region first. */
-export function KeyMatchList({ matches }: { matches: KeyMatches }): ReactElement {
+export function KeyMatchList({ matches, renderAction }: KeyMatchListProps): ReactElement {
   const { t } = useTranslation('identify');
   const { establishedGenera } = useRegion();
   const isEstablished = (genus: Genus): boolean => establishedGenera.includes(genus);
@@ -23,14 +28,16 @@ export function KeyMatchList({ matches }: { matches: KeyMatches }): ReactElement
   return (
     <>
       <SectionHeading title={title} />
+      <Notice tone="neutral" message={t('result.mayBeWrong')} />
       {!matches.isExact && <Notice tone="warning" message={t('key.noExactMatch')} />}
       {genera.map((genus) => (
-        <GenusCard key={genus} genus={genus} isEstablished={isEstablished(genus)} />
+        <Fragment key={genus}>
+          <KeyMatch genus={genus} isEstablished={isEstablished(genus)} />
+          {renderAction(genus)}
+        </Fragment>
       ))}
-      <Notice tone="neutral" message={t('result.mayBeWrong')} />
-      <Text variant="caption" color="textSecondary">
-        {t('key.limits')}
-      </Text>
+
+      <Footnote text={t('key.limits')} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { Identification } from '../../data/identification/pipeline/rankGene
 import { spacing } from '../../data/theme/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
-import { GenusThumbnail } from './GenusThumbnail';
+import { TickThumbnail } from '../TickThumbnail';
 
 export function ResultHeadline({
   identification,
@@ -43,7 +43,7 @@ export function ResultHeadline({
           {isGenus ? t(`species:genera.${genus}.summary`) : t('result.notATickAdvice')}
         </Text>
       </View>
-      {isGenus && !isLargeText && <GenusThumbnail genus={genus} size={72} />}
+      {isGenus && !isLargeText && <TickThumbnail genus={genus} size={72} />}
     </View>
   );
 }

@@ -4,19 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import type { Identification } from '../../data/identification/pipeline/rankGenera';
 import { listScoreRows, type ScoreRow } from '../../data/identification/resultSummary';
-import { radius, spacing } from '../../data/theme/layout';
+import { spacing } from '../../data/theme/layout';
+import { Meter } from '../Meter';
 import { Text } from '../Text';
-
-const TRACK_HEIGHT = 8;
 
 function ScoreBar({ row, isLeading }: { row: ScoreRow; isLeading: boolean }): ReactElement {
   const { t } = useTranslation('identify');
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const { label, percent } = row;
   const isGenus = label !== 'not_a_tick';
   const name = isGenus ? label : t('result.notATick');
   const figure = percent < 1 ? t('result.belowOnePercent') : t('result.percent', { percent });
-  const fill = isLeading ? colors.primary : colors.outline;
+
   return (
     <View accessible role="img" aria-label={`${name}, ${figure}`} style={styles.row}>
       <Text
@@ -28,9 +27,7 @@ function ScoreBar({ row, isLeading }: { row: ScoreRow; isLeading: boolean }): Re
         {name}
       </Text>
       {!isLargeText && (
-        <View style={[styles.track, { backgroundColor: colors.border }]}>
-          <View style={[styles.fill, { width: `${percent}%`, backgroundColor: fill }]} />
-        </View>
+        <Meter percent={percent} color={isLeading ? 'primary' : 'outline'} style={styles.meter} />
       )}
       <Text variant="calloutStrong" align="right" maxScale={1.7} style={styles.figure}>
         {figure}
@@ -55,7 +52,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   name: { width: '42%' },
   wideName: { flex: 1 },
-  track: { flex: 1, height: TRACK_HEIGHT, borderRadius: radius.pill },
-  fill: { minWidth: TRACK_HEIGHT, height: TRACK_HEIGHT, borderRadius: radius.pill },
+  meter: { flex: 1 },
   figure: { minWidth: 48 },
 });

@@ -1,38 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MissingBite } from '../../components/bites/MissingBite';
+import { StyleSheet, View } from 'react-native';
+import { BiteLoader } from '../../components/bites/BiteLoader';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeading } from '../../components/SectionHeading';
-import { selectBiteById } from '../../data/bites/biteSelectors';
+import { Text } from '../../components/Text';
+import type { Bite } from '../../data/bites/bite';
 import type { CheckAnswer } from '../../data/bites/checks';
 import { findCheck, getDayNumber, isInWatch } from '../../data/bites/watch';
+import type { CalendarDate } from '../../data/dates/calendarDate';
+import { spacing } from '../../data/theme/layout';
+import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import { useCheckAnswer } from '../../hooks/bites/useCheckAnswer';
-import { useScrollIntoView } from '../../hooks/bites/useScrollIntoView';
+import { useSeekCareScroll } from '../../hooks/bites/useSeekCareScroll';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../Navigation/routes';
+import type { AppNavigation, ScreenProps } from '../../Navigation/routes';
 import { CheckFooter, needsCheckFooter } from './watch/CheckFooter';
 import { SeekCareCard } from './watch/SeekCareCard';
 import { SymptomChecklist } from './watch/SymptomChecklist';
 
-/** Fills in or changes the check of one date. */
-export function BiteDayCheckScreen({
-  navigation,
-  route,
-}: ScreenProps<'BiteDayCheck'>): ReactElement {
-  const { biteId, date } = route.params;
+function DayCheck({ bite, date }: { bite: Bite; date: CalendarDate }): ReactElement {
   const { t } = useTranslation(['bites', 'care']);
+  const navigation = useNavigation<AppNavigation>();
   const { formatDate } = useFormatters();
-  const bite = useAppSelector((state) => selectBiteById(state, biteId));
-  const { submitAnswer, hasFailed } = useCheckAnswer(biteId, date);
-  const check = bite && findCheck(bite, date);
-  const hasSymptoms = Boolean(check?.symptoms.length);
-  const { scrollRef, handleLayout } = useScrollIntoView(hasSymptoms);
-  if (!bite) return <MissingBite />;
-
+  const title = useBiteTitle(bite);
+  const { submitAnswer, hasFailed } = useCheckAnswer(bite.id, date);
+  const scroll = useSeekCareScroll(false);
+  const check = findCheck(bite, date);
+  const hasSymptoms = check !== undefined && check.symptoms.length > 0;
   const dateText = formatDate(date, 'weekday');
   const dayText = t('watch.dayNumber', { day: getDayNumber(bite, date) });
 
@@ -40,30 +38,42 @@ export function BiteDayCheckScreen({
     if ((await submitAnswer(answer)) && navigation.isFocused()) navigation.goBack();
   }
 
+  const onShowSeekCare = hasSymptoms && scroll.isCardUnseen ? scroll.scrollToCard : undefined;
+  const footerProps = { bite, date, hasFailed, onShowSeekCare, onAnswer: answerAndReturn };
+
   return (
     <Screen
-      scrollRef={scrollRef}
-      header={
-        <ScreenHeader title={isInWatch(bite, date) ? `${dayText} · ${dateText}` : dateText} />
-      }
-      footer={
-        needsCheckFooter(bite, date, hasFailed) && (
-          <CheckFooter bite={bite} date={date} hasFailed={hasFailed} onAnswer={answerAndReturn} />
-        )
-      }
+      {...scroll.screenProps}
+      header={<ScreenHeader title={title} />}
+      footer={needsCheckFooter(footerProps) && <CheckFooter {...footerProps} />}
     >
-      <SectionHeading title={t('check.pastQuestion')} />
+      <View style={styles.heading}>
+        <Text role="heading" variant="title">
+          {isInWatch(bite, date) ? `${dayText} · ${dateText}` : dateText}
+        </Text>
+        <Text color="textSecondary">{t('check.pastQuestion')}</Text>
+      </View>
       <SymptomChecklist bite={bite} date={date} onAnswer={submitAnswer} />
-      {check && hasSymptoms && (
-        <SeekCareCard bite={bite} checks={[check]} onLayout={handleLayout} />
+      {hasSymptoms && (
+        <SeekCareCard bite={bite} checks={[check]} onLayout={scroll.handleCardLayout} />
       )}
       <Card isFlush>
         <ListRow
           icon="camera-plus-outline"
           title={t('care:timeline.add')}
-          onPress={() => navigation.navigate('ObservationEditor', { biteId, date })}
+          onPress={() => navigation.navigate('ObservationEditor', { biteId: bite.id, date })}
         />
       </Card>
     </Screen>
   );
 }
+
+/** Fills in or changes the check of one date. */
+export function BiteDayCheckScreen({ route }: ScreenProps<'BiteDayCheck'>): ReactElement {
+  const { biteId, date } = route.params;
+  return <BiteLoader biteId={biteId}>{(bite) => <DayCheck bite={bite} date={date} />}</BiteLoader>;
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, marginTop: spacing.sm, paddingHorizontal: 2 },
+});

@@ -1,22 +1,18 @@
 import { useState, type ReactElement } from 'react';
+import { BiteLoader } from '../../components/bites/BiteLoader';
 import { DeleteBiteSheet } from '../../components/bites/DeleteBiteSheet';
-import { MissingBite } from '../../components/bites/MissingBite';
-import { selectBiteById } from '../../data/bites/biteSelectors';
-import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../Navigation/routes';
 import { BiteWatch } from './watch/BiteWatch';
 
 export function BiteDetailScreen({ navigation, route }: ScreenProps<'BiteDetail'>): ReactElement {
   const { biteId } = route.params;
-  const bite = useAppSelector((state) => selectBiteById(state, biteId));
+
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <>
-      {bite ? (
-        <BiteWatch key={biteId} bite={bite} onDelete={() => setIsDeleting(true)} />
-      ) : (
-        <MissingBite />
-      )}
+      <BiteLoader biteId={biteId}>
+        {(bite) => <BiteWatch bite={bite} onDelete={() => setIsDeleting(true)} />}
+      </BiteLoader>
       <DeleteBiteSheet
         biteId={biteId}
         isVisible={isDeleting}

@@ -84,6 +84,7 @@ export function BitesScreen({ navigation }: ScreenProps<'Bites'>): ReactElement 
       <FlatList
         data={items}
         renderItem={renderItem}
+        initialNumToRender={8}
         windowSize={5}
         contentContainerStyle={[screenStyles.content, styles.list]}
         ListHeaderComponent={

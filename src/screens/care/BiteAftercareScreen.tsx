@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { BiteLoader } from '../../components/care/BiteLoader';
+import { BiteLoader } from '../../components/bites/BiteLoader';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { ProphylaxisPrompt } from '../../components/care/ProphylaxisPrompt';
-import { Aftercare } from '../../components/guide/Aftercare';
 import { Footnote } from '../../components/Footnote';
+import { Aftercare } from '../../components/guide/Aftercare';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { IconCircle } from '../../components/IconCircle';
+import { ScaleIn } from '../../components/ScaleIn';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -33,7 +34,11 @@ function SavedHeading({ bite }: { bite: Bite }): ReactElement {
   useAnnouncement(t('aftercare.saved'));
   return (
     <View style={styles.saved}>
-      {!isLargeText && <IconCircle name="check-bold" size={56} />}
+      {!isLargeText && (
+        <ScaleIn initialScale={0.5}>
+          <IconCircle name="check-bold" size={56} />
+        </ScaleIn>
+      )}
       <View style={styles.savedTexts}>
         <Text role="heading" variant="title">
           {t('aftercare.saved')}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { BiteLoader } from '../../components/care/BiteLoader';
+import { BiteLoader } from '../../components/bites/BiteLoader';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SpreadingPrompt } from '../../components/care/SpreadingPrompt';
@@ -48,8 +48,9 @@ function Timeline({ bite, navigation }: { bite: Bite; navigation: AppNavigation 
         />
       }
     >
-      <Text variant="callout" color="textSecondary" align="center">
-        {biteTitle}
+      <Text variant="calloutStrong" color="textSecondary" align="center">
+        {' '}
+        {biteTitle}{' '}
       </Text>
       <SpreadingPrompt bite={bite} showsConfirmation />
       <PhotoComparison photos={filterPhotoEntries(entries)} />

@@ -1,10 +1,10 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { BiteLoader } from '../../components/bites/BiteLoader';
 import { DiscardChangesSheet } from '../../components/bites/DiscardChangesSheet';
 import { PhotoField } from '../../components/bites/PhotoField';
 import { Button } from '../../components/Button';
-import { BiteLoader } from '../../components/care/BiteLoader';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
@@ -104,6 +104,7 @@ function ObservationEditor({
         <>
           <Button
             variant="dangerPlain"
+            icon="trash-can-outline"
             label={t('entry.delete')}
             onPress={() => setIsConfirmingDelete(true)}
           />

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { PermethrinWarning } from '../../components/bites/PermethrinWarning';
 import { AdviceRow } from '../../components/guide/AdviceRow';
+import { EmptyStateIllustration } from '../../components/illustrations/EmptyStateIllustration';
 import { ListGroup } from '../../components/ListGroup';
 import { getAftercareIds } from '../../data/content/removal';
 import type { CountryCode } from '../../data/regions/countries';
+import { spacing } from '../../data/theme/layout';
 
 export function PetAftercare({ country }: { country: CountryCode | null }): ReactElement {
   const { t } = useTranslation('care');
@@ -12,6 +15,9 @@ export function PetAftercare({ country }: { country: CountryCode | null }): Reac
   return (
     <>
       <ListGroup>
+        <View style={styles.illustration}>
+          <EmptyStateIllustration scene="furCheck" width={160} />
+        </View>
         <AdviceRow icon="stethoscope" text={t('aftercare.pet.vet')} />
         <AdviceRow icon="magnify" text={t('aftercare.pet.moreTicks')} />
         <AdviceRow icon="calendar-check-outline" text={t('aftercare.pet.signs')} />
@@ -22,3 +28,5 @@ export function PetAftercare({ country }: { country: CountryCode | null }): Reac
     </>
   );
 }
+
+const styles = StyleSheet.create({ illustration: { alignItems: 'center', padding: spacing.md } });

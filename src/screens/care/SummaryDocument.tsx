@@ -42,7 +42,7 @@ function SecondaryText({ text }: { text: string }): ReactElement {
   );
 }
 
-function FactRow({ label, value, remark, isLatinName }: SummaryFact): ReactElement {
+function SummaryFactRow({ label, value, remark, isLatinName }: SummaryFact): ReactElement {
   return (
     <TableRow
       label={
@@ -119,7 +119,7 @@ export function SummaryDocument({ summary }: { summary: BiteSummary }): ReactEle
         ))}
         {summary.onsets.length === 0 && <Divider />}
         {summary.facts.map((fact) => (
-          <FactRow key={fact.label} {...fact} />
+          <SummaryFactRow key={fact.label} {...fact} />
         ))}
       </Card>
       <SectionHeading title={summary.symptomsHeading} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BitePhoto } from '../../components/bites/BitePhoto';
 import { Icon } from '../../components/Icon';
+import { Meter } from '../../components/Meter';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useTheme } from '../../context/ThemeContext';
@@ -24,7 +25,7 @@ export function TimelineRow({
   onPress,
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation('bites');
-  const { colors, isLargeText } = useTheme();
+  const { isLargeText } = useTheme();
   const heading = useEntryHeading()(entry);
   const formatWidth = useWidthFormatter();
   const { photoFileName, widthMillimetres, note } = entry;
@@ -46,17 +47,7 @@ export function TimelineRow({
       </View>
       {isLargeText && thumbnail}
       {widthMillimetres !== null && (
-        <View style={[styles.track, { backgroundColor: colors.background }]}>
-          <View
-            style={[
-              styles.bar,
-              {
-                width: `${(100 * widthMillimetres) / maxWidthMillimetres}%`,
-                backgroundColor: colors.activity3,
-              },
-            ]}
-          />
-        </View>
+        <Meter percent={(100 * widthMillimetres) / maxWidthMillimetres} color="activity3" />
       )}
     </Touchable>
   );
@@ -67,6 +58,4 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   texts: { flex: 1, gap: 2 },
   thumbnail: { width: 64, aspectRatio: 1, borderRadius: radius.small },
-  track: { flexDirection: 'row', height: 8, borderRadius: radius.pill },
-  bar: { borderRadius: radius.pill },
 });

@@ -2,6 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
+import { AttachButton } from '../../components/identify/AttachButton';
 import { KeyCandidates } from '../../components/identify/KeyCandidates';
 import { KeyMatchList } from '../../components/identify/KeyMatchList';
 import { KeyQuestionView } from '../../components/identify/KeyQuestionView';
@@ -9,22 +10,24 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { KEY_QUESTIONS, matchGenera, type KeyAnswer } from '../../data/identification/tickKey';
 import type { ScreenProps } from '../../Navigation/routes';
+import { createAttachHandlers } from './createAttachHandlers';
 
-export function TickKeyScreen({ route }: ScreenProps<'TickKey'>): ReactElement {
+export function TickKeyScreen({ navigation, route }: ScreenProps<'TickKey'>): ReactElement {
   const { t } = useTranslation('identify');
-  const scrollView = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const [answers, setAnswers] = useState<KeyAnswer[]>([]);
+  const photo = route.params?.photo;
   const question = KEY_QUESTIONS[answers.length];
   const matches = matchGenera(answers);
 
   function changeAnswers(nextAnswers: KeyAnswer[]): void {
     setAnswers(nextAnswers);
-    scrollView.current?.scrollTo({ y: 0, animated: false });
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (
-    <Screen header={<ScreenHeader title={t('actions.compare')} />} scrollRef={scrollView}>
-      <KeyCandidates genera={matches.genera} photo={route.params?.photo} />
+    <Screen header={<ScreenHeader title={t('actions.compare')} />} scrollRef={scrollRef}>
+      <KeyCandidates genera={matches.genera} photo={photo} />
       {question ? (
         <KeyQuestionView
           question={question}
@@ -32,7 +35,18 @@ export function TickKeyScreen({ route }: ScreenProps<'TickKey'>): ReactElement {
         />
       ) : (
         <>
-          <KeyMatchList matches={matches} />
+          <KeyMatchList
+            matches={matches}
+            renderAction={(genus) =>
+              photo && (
+                <AttachButton
+                  variant="tonal"
+                  tick={{ photo, genus, genusConfidence: null }}
+                  {...createAttachHandlers(navigation)}
+                />
+              )
+            }
+          />
           <Button variant="tonal" label={t('key.restart')} onPress={() => changeAnswers([])} />
         </>
       )}

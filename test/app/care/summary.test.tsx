@@ -4,10 +4,6 @@ import { createTestServices } from '../../createTestServices';
 import { press, renderApp } from '../../renderApp';
 import { openBite } from './openBite';
 
-jest.mock('../../../src/data/content/locales/de/care.json', () => ({
-  summary: { symptoms: 'Symptome nach Datum', share: 'Teilen' },
-}));
-
 async function openSummary(fields) {
   const { services } = await openBite(fields);
   await press('Summary for the doctor');
@@ -38,7 +34,7 @@ test('another language changes the summary, and not the app', async () => {
 
   await chooseLanguage('Deutsch');
 
-  expect(screen.getByRole('heading', { name: 'Symptome nach Datum' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Beschwerden nach Datum' })).toBeOnTheScreen();
   expect(screen.getByText(/^5\. Mai 2027/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
 });
@@ -49,7 +45,7 @@ test('the shared text is in the chosen language', async () => {
 
   await press('Share');
 
-  expect(getSharedContent().text).toContain('Symptome nach Datum\n5. Mai');
+  expect(getSharedContent().text).toContain('Beschwerden nach Datum\n5. Mai');
 });
 
 describe('with a photo', () => {

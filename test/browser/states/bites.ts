@@ -64,6 +64,15 @@ export const screenStates = [
     },
   },
   {
+    name: 'bites-editor-camera-denied',
+    options: device,
+    async reach(app) {
+      await app.page.evaluate(() => localStorage.setItem('permission/camera', 'denied'));
+      await openEditor(app);
+      await app.tap(app.t('bites:photo.take'));
+    },
+  },
+  {
     name: 'bites-editor-discard',
     options: device,
     async reach(app) {
@@ -88,6 +97,47 @@ export const screenStates = [
       await openOwnBite(app);
       await app.tap(app.t('bites:symptoms.expandingRedness'), 'checkbox');
     },
+  },
+  {
+    name: 'bites-watch-next-due',
+    options: { ...device, scenario: 'bite-log-problems' },
+    async reach(app) {
+      await openOwnBite(app);
+      await app.tap(app.t('bites:check.noSymptoms'));
+    },
+  },
+  {
+    name: 'bites-watch-skin-only',
+    options: { ...device, scenario: 'bite-log-problems' },
+    async reach(app) {
+      await openOwnBite(app);
+      await app.tap(app.t('bites:check.noSymptoms'));
+      await app.tap(app.t('bites:watch.due'));
+    },
+  },
+  {
+    name: 'bites-watch-save-failed',
+    options: family,
+    async reach(app) {
+      await openOwnBite(app);
+      await app.page.evaluate(
+        `Storage.prototype.setItem = () => { throw new Error('The storage is full.'); }; undefined`,
+      );
+      await app.tap(app.t('bites:check.noSymptoms'));
+    },
+  },
+  {
+    name: 'bites-watch-close',
+    options: family,
+    async reach(app) {
+      await openOwnBite(app);
+      await app.tap(app.t('bites:watch.close'));
+    },
+  },
+  {
+    name: 'bites-watch-closed',
+    options: family,
+    reach: (app) => openBite(app, app.t('bites:watch.closed')),
   },
   { name: 'bites-watch-fever', options: family, reach: (app) => openBite(app, 'Mia') },
   {
@@ -118,6 +168,15 @@ export const screenStates = [
     async reach(app) {
       await openDays(app);
       await app.tap(app.t('bites:watch.unanswered'));
+    },
+  },
+  {
+    name: 'bites-day-check-symptom',
+    options: family,
+    async reach(app) {
+      await openDays(app);
+      await app.tap(app.t('bites:watch.unanswered'));
+      await app.tap(app.t('bites:symptoms.headache'), 'checkbox');
     },
   },
 ];

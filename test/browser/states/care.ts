@@ -33,6 +33,11 @@ export const screenStates = [
   { name: 'care-saved-prophylaxis', options: inToronto, reach: (app) => logBite(app) },
   { name: 'care-saved-pet', options: inBerlin, reach: (app) => logBite(app, true) },
   {
+    name: 'care-aftercare',
+    options: family,
+    reach: (app) => openBiteLink(app, 'aftercare.title', 'Mia'),
+  },
+  {
     name: 'care-timeline',
     options: spreading,
     reach: (app) => openBiteLink(app, 'timeline.title'),

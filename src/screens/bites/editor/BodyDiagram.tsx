@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     justifyContent: 'space-evenly',
-    padding: spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
 });

@@ -9,7 +9,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 
 type PickerMode = 'date' | 'time';
 
-const icons = { date: 'calendar-blank-outline', time: 'clock-outline' } as const;
+const ICONS = { date: 'calendar-blank-outline', time: 'clock-outline' } as const;
 
 interface DateTimeFieldProps {
   /** Names the field for screen readers and titles the picker. */
@@ -32,7 +32,7 @@ export function DateTimeField({ label, value, error, onChange }: DateTimeFieldPr
     return (
       <Button
         variant="surface"
-        icon={icons[buttonMode]}
+        icon={ICONS[buttonMode]}
         label={texts[buttonMode]}
         spokenLabel={`${label}, ${t(`editor.${buttonMode}`)}, ${texts[buttonMode]}`}
         onPress={() => {

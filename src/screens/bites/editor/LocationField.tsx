@@ -1,33 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { ListGroup } from '../../../components/ListGroup';
-import { ListRow } from '../../../components/ListRow';
+import { Icon } from '../../../components/Icon';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
+import { Text } from '../../../components/Text';
 import type { BodyLocation } from '../../../data/bites/bite';
 import { describeLocation } from '../../../data/bites/describeBite';
-import { spacing } from '../../../data/theme/layout';
+import { MIN_TOUCH_SIZE, spacing } from '../../../data/theme/layout';
 import { BodyDiagram } from './BodyDiagram';
-
-const PERSON_LOCATIONS: BodyLocation[] = [
-  ...(['head', 'neck', 'torso', 'groin'] as const).flatMap((bodyArea) =>
-    (['front', 'back'] as const).map((bodyView) => ({ bodyArea, bodySide: null, bodyView })),
-  ),
-  ...(['arm', 'leg', 'foot'] as const).flatMap((bodyArea) =>
-    (['left', 'right'] as const).map((bodySide) => ({
-      bodyArea,
-      bodySide,
-      bodyView: 'front' as const,
-    })),
-  ),
-  { bodyArea: 'other', bodySide: null, bodyView: null },
-];
-
-const PET_LOCATIONS: BodyLocation[] = (
-  ['head', 'ear', 'neck', 'torso', 'groin', 'leg', 'foot', 'tail', 'other'] as const
-).map((bodyArea) => ({ bodyArea, bodySide: null, bodyView: null }));
+import { LocationList } from './LocationList';
 
 interface LocationFieldProps {
   isPet: boolean;
@@ -55,13 +40,32 @@ export function LocationField({
     <>
       {error ? <Notice isAlert tone="warning" message={error} /> : null}
       <Card isFlush>
+        <View style={styles.status}>
+          {selectedName ? (
+            <Icon name="map-marker" size={20} color="primary" />
+          ) : (
+            <Icon name="gesture-tap" size={20} color="textSecondary" />
+          )}
+          <Text
+            variant={selectedName ? 'bodyStrong' : 'body'}
+            color={selectedName ? 'primary' : 'textSecondary'}
+            style={styles.statusText}
+          >
+            {selectedName ?? t('editor.tapHint')}
+          </Text>
+        </View>
         <BodyDiagram isPet={isPet} location={location} onChange={onChange} />
         <Divider inset={spacing.lg} />
-        <ListRow
-          icon={location ? 'map-marker' : 'gesture-tap'}
-          title={selectedName ?? t('editor.tapHint')}
-          subtitle={t('editor.chooseFromList')}
+        <Button
+          variant="plain"
+          isCompact
+          icon="format-list-bulleted"
+          label={t('editor.chooseFromList')}
+          spokenLabel={[t('editor.chooseFromList'), selectedName]
+            .filter(Boolean)
+            .join(t('listSeparator'))}
           onPress={() => setIsListVisible(true)}
+          style={styles.listButton}
         />
       </Card>
       <Sheet
@@ -69,21 +73,22 @@ export function LocationField({
         title={t('editor.where')}
         onClose={() => setIsListVisible(false)}
       >
-        <ListGroup>
-          {(isPet ? PET_LOCATIONS : PERSON_LOCATIONS).map((option, index) => {
-            const name = describeLocation(t, option, isPet);
-            return (
-              <ListRow
-                key={index}
-                role="radio"
-                title={name}
-                isSelected={name === selectedName}
-                onPress={() => selectFromList(option)}
-              />
-            );
-          })}
-        </ListGroup>
+        <LocationList isPet={isPet} selectedName={selectedName} onSelect={selectFromList} />
       </Sheet>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  statusText: { flexShrink: 1 },
+  listButton: { minHeight: 48 },
+});

@@ -2,7 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Chip, ChipGroup } from '../../../components/Chip';
+import { Deferred } from '../../../components/Deferred';
+import { GenusTiles } from '../../../components/GenusTiles';
 import { CountryPicker } from '../../../components/guide/CountryPicker';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -10,7 +11,6 @@ import { Text } from '../../../components/Text';
 import { TextField } from '../../../components/TextField';
 import { MAX_NOTES_LENGTH } from '../../../data/bites/bite';
 import type { BiteDraft, DraftErrors } from '../../../data/bites/biteDraft';
-import { GENERA } from '../../../data/sightings/contract/genera';
 import { spacing } from '../../../data/theme/layout';
 import { AttachmentField } from './AttachmentField';
 import { DateTimeField } from './DateTimeField';
@@ -65,19 +65,14 @@ export function OptionalFields({ draft, errors, onChange }: OptionalFieldsProps)
       />
 
       <SectionHeading title={t('editor.genus')} />
-      <View role="radiogroup" aria-label={t('editor.genus')}>
-        <ChipGroup>
-          {[null, ...GENERA].map((genus) => (
-            <Chip
-              key={genus}
-              label={genus ?? t('editor.unknown')}
-              isItalic={genus !== null}
-              isSelected={genus === draft.genus}
-              onPress={() => selectGenus(genus)}
-            />
-          ))}
-        </ChipGroup>
-      </View>
+      <Deferred>
+        <GenusTiles
+          label={t('editor.genus')}
+          unknownLabel={t('editor.unknown')}
+          value={draft.genus}
+          onChange={selectGenus}
+        />
+      </Deferred>
 
       <View style={styles.notes}>
         <TextField

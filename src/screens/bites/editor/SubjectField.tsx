@@ -27,18 +27,7 @@ export function SubjectField({ subject, onChange }: SubjectFieldProps): ReactEle
         value={subject.kind}
         onChange={(kind) => onChange(kind === subject.kind ? subject : { kind, name: '' })}
       />
-      {suggestions.length > 0 && (
-        <ChipGroup>
-          {suggestions.map((suggestion) => (
-            <Chip
-              key={suggestion.name}
-              label={suggestion.name}
-              isSelected={suggestion.name === subject.name}
-              onPress={() => onChange(suggestion)}
-            />
-          ))}
-        </ChipGroup>
-      )}
+
       {subject.kind !== 'self' && (
         <TextField
           label={t('editor.name')}
@@ -49,6 +38,19 @@ export function SubjectField({ subject, onChange }: SubjectFieldProps): ReactEle
           returnKeyType="done"
           onChangeText={(name) => onChange({ ...subject, name })}
         />
+      )}
+      {suggestions.length > 0 && (
+        <ChipGroup>
+          {' '}
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion.name}
+              label={suggestion.name}
+              isSelected={suggestion.name === subject.name}
+              onPress={() => onChange(suggestion)}
+            />
+          ))}{' '}
+        </ChipGroup>
       )}
     </>
   );

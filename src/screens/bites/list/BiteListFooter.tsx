@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
+import { Footnote } from '../../../components/Footnote';
 import { ListRow } from '../../../components/ListRow';
-import { Text } from '../../../components/Text';
 import { spacing } from '../../../data/theme/layout';
 
 export function BiteListFooter({
@@ -19,22 +18,10 @@ export function BiteListFooter({
         <ListRow icon="medical-bag" title={t('list.removalGuide')} onPress={onOpenRemovalGuide} />
       </Card>
       <View style={styles.privacy}>
-        <Icon name="lock-outline" size={16} color="textSecondary" />
-        <Text variant="caption" color="textSecondary" style={styles.privacyText}>
-          {t('list.privacy')}
-        </Text>
+        <Footnote isCentered icon="lock-outline" text={t('list.privacy')} />
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  privacy: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    marginTop: spacing.lg,
-  },
-  privacyText: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ privacy: { marginTop: spacing.lg } });

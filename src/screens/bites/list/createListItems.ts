@@ -1,4 +1,5 @@
 import { getSubjectKey, type Bite } from '../../../data/bites/bite';
+import { needsCare } from '../../../data/bites/seekCare';
 import { getWatchStatus } from '../../../data/bites/watch';
 import type { CalendarDate } from '../../../data/dates/calendarDate';
 
@@ -7,17 +8,20 @@ export type BiteListItem =
   | { type: 'subject'; key: string; bites: Bite[] }
   | { type: 'ended'; key: string; bite: Bite; isFirst: boolean; isLast: boolean };
 
-/** Returns one item for each subject with a running watch, then one for each ended watch. */
+/**
+ * Returns one item for each subject with a running watch, those that need care first, then one
+ * for each ended watch. Answering "no symptoms" moves nothing.
+ */
 export function createListItems(bites: Bite[], today: CalendarDate): BiteListItem[] {
+  const isActive = (bite: Bite): boolean => getWatchStatus(bite, today) === 'active';
+  const endedBites = bites.filter((bite) => !isActive(bite));
+  const activeBites = bites
+    .filter(isActive)
+    .sort((first, second) => Number(needsCare(second)) - Number(needsCare(first)));
   const activeBitesBySubject = new Map<string, Bite[]>();
-  const endedBites: Bite[] = [];
-  for (const bite of bites) {
-    if (getWatchStatus(bite, today) === 'active') {
-      const key = getSubjectKey(bite);
-      activeBitesBySubject.set(key, [...(activeBitesBySubject.get(key) ?? []), bite]);
-    } else {
-      endedBites.push(bite);
-    }
+  for (const bite of activeBites) {
+    const key = getSubjectKey(bite);
+    activeBitesBySubject.set(key, [...(activeBitesBySubject.get(key) ?? []), bite]);
   }
 
   const items: BiteListItem[] = [];

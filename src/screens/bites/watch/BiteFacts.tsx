@@ -1,28 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { BitePhoto } from '../../../components/bites/BitePhoto';
 import { Card } from '../../../components/Card';
-import { Text } from '../../../components/Text';
+import { FactRow } from '../../../components/FactRow';
 import type { Bite } from '../../../data/bites/bite';
 import { useFormatters } from '../../../hooks/useFormatters';
-
-function Fact({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactElement | string;
-}): ReactElement {
-  return (
-    <View accessible>
-      <Text variant="caption" color="textSecondary">
-        {label}
-      </Text>
-      {typeof children === 'string' ? <Text>{children}</Text> : children}
-    </View>
-  );
-}
 
 export function BiteFacts({ bite }: { bite: Bite }): ReactElement {
   const { t } = useTranslation(['bites', 'countries']);
@@ -35,20 +17,16 @@ export function BiteFacts({ bite }: { bite: Bite }): ReactElement {
   return (
     <Card>
       {photoFileName !== null && <BitePhoto photo={photoFileName} />}
-      <Fact label={t('facts.occurredAt')}>{formatDateTime(occurredAt, 'full')}</Fact>
+      <FactRow label={t('facts.occurredAt')} value={formatDateTime(occurredAt, 'full')} />
       {removedAt !== occurredAt && (
-        <Fact label={t('facts.removedAt')}>{formatDateTime(removedAt, 'full')}</Fact>
+        <FactRow label={t('facts.removedAt')} value={formatDateTime(removedAt, 'full')} />
       )}
       {attachmentTime !== null && (
-        <Fact label={t('facts.attachmentTime')}>{t(`attachmentTimes.${attachmentTime}`)}</Fact>
+        <FactRow label={t('facts.attachmentTime')} value={t(`attachmentTimes.${attachmentTime}`)} />
       )}
-      <Fact label={t('facts.country')}>{t(`countries:${bite.country ?? 'other'}`)}</Fact>
-      {genus !== null && (
-        <Fact label={genusLabel}>
-          <Text isItalic>{genus}</Text>
-        </Fact>
-      )}
-      {bite.notes !== '' && <Fact label={t('facts.notes')}>{bite.notes}</Fact>}
+      <FactRow label={t('facts.country')} value={t(`countries:${bite.country ?? 'other'}`)} />
+      {genus !== null && <FactRow isItalic label={genusLabel} value={genus} />}
+      {bite.notes !== '' && <FactRow label={t('facts.notes')} value={bite.notes} />}
     </Card>
   );
 }

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PermethrinWarning } from '../../../components/bites/PermethrinWarning';
 import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
 import { ProphylaxisPrompt } from '../../../components/care/ProphylaxisPrompt';
 import { SpreadingPrompt } from '../../../components/care/SpreadingPrompt';
+import { Deferred } from '../../../components/Deferred';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Bite } from '../../../data/bites/bite';
+import { needsCare } from '../../../data/bites/seekCare';
 import {
   getCurrentCheckDate,
   getWatchStatus,
@@ -20,15 +21,16 @@ import {
 import { selectToday } from '../../../data/device/deviceSlice';
 import { useBiteTitle } from '../../../hooks/bites/useBiteTitle';
 import { useCheckAnswer } from '../../../hooks/bites/useCheckAnswer';
-import { useScrollIntoView } from '../../../hooks/bites/useScrollIntoView';
+import { useSeekCareScroll } from '../../../hooks/bites/useSeekCareScroll';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { AppNavigation } from '../../../Navigation/routes';
 import { BiteFacts } from './BiteFacts';
-import { BiteLinks } from './BiteLinks';
+import { AdviceLinks, ObservationLinks, RecordLinks } from './BiteLinks';
+import { CheckFooter, needsCheckFooter } from './CheckFooter';
 import { CloseWatchButton } from './CloseWatchButton';
 import { EndedWatchCard } from './EndedWatchCard';
+import { NextDueCheck } from './NextDueCheck';
 import { SeekCareCard } from './SeekCareCard';
-import { needsCheckFooter, CheckFooter } from './CheckFooter';
 import { SymptomChecklist } from './SymptomChecklist';
 import { WatchOverview } from './WatchOverview';
 
@@ -37,52 +39,58 @@ interface BiteWatchProps {
   onDelete(): void;
 }
 
+function EditButton({ onPress }: { onPress(): void }): ReactElement {
+  const label = useTranslation().t('actions.edit');
+  return useTheme().isLargeText ? (
+    <IconButton icon="pencil-outline" label={label} onPress={onPress} />
+  ) : (
+    <Button variant="plain" isCompact label={label} onPress={onPress} />
+  );
+}
+
 export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
-  const { t } = useTranslation(['bites', 'common']);
+  const { t } = useTranslation('bites');
   const navigation = useNavigation<AppNavigation>();
-  const { isLargeText } = useTheme();
   const title = useBiteTitle(bite);
   const today = useAppSelector(selectToday);
   const date = getCurrentCheckDate(bite, today);
   const status = getWatchStatus(bite, today);
   const isActive = status === 'active';
   const { submitAnswer, hasFailed } = useCheckAnswer(bite.id, date);
-  const checksWithSymptoms = listChecksWithSymptoms(bite);
-  const needsCare = status !== 'closed' && checksWithSymptoms.length > 0;
-  const { scrollRef, handleLayout } = useScrollIntoView(needsCare);
   const { kind, name } = bite.subject;
   const biteId = bite.id;
-  const editAction = {
-    label: t('common:actions.edit'),
-    onPress: () => navigation.navigate('BiteEditor', { biteId }),
-  };
+
+  // The card leads the screen only if it was there from the start. One that an answer brings up
+  // follows the tiles, so that they stay under the finger.
+  const hasCard = needsCare(bite);
+  const [wasCardAlwaysShown, setWasCardAlwaysShown] = useState(hasCard);
+  if (wasCardAlwaysShown && !hasCard) setWasCardAlwaysShown(false);
+  const isCardAbove = wasCardAlwaysShown || !isActive;
+  const scroll = useSeekCareScroll(isCardAbove);
+  const card = hasCard && (
+    <SeekCareCard
+      bite={bite}
+      checks={listChecksWithSymptoms(bite)}
+      onLayout={scroll.handleCardLayout}
+    />
+  );
+
+  const onShowSeekCare = hasCard && scroll.isCardUnseen ? scroll.scrollToCard : undefined;
+  const footerProps = { bite, date, hasFailed, onShowSeekCare, onAnswer: submitAnswer };
 
   return (
     <Screen
-      scrollRef={scrollRef}
+      {...scroll.screenProps}
       header={
         <ScreenHeader
           title={title}
-          action={
-            isLargeText ? (
-              <IconButton icon="pencil-outline" {...editAction} />
-            ) : (
-              <Button variant="plain" isCompact {...editAction} />
-            )
-          }
+          action={<EditButton onPress={() => navigation.navigate('BiteEditor', { biteId })} />}
         />
       }
-      footer={
-        isActive &&
-        needsCheckFooter(bite, date, hasFailed) && (
-          <CheckFooter bite={bite} date={date} hasFailed={hasFailed} onAnswer={submitAnswer} />
-        )
-      }
+      footer={isActive && needsCheckFooter(footerProps) && <CheckFooter {...footerProps} />}
     >
       <WatchOverview bite={bite} onPress={() => navigation.navigate('BiteDays', { biteId })} />
-      {needsCare && (
-        <SeekCareCard bite={bite} checks={checksWithSymptoms} onLayout={handleLayout} />
-      )}
+      {isCardAbove && card}
       <ProphylaxisPrompt bite={bite} />
       <SpreadingPrompt bite={bite} />
       {isActive ? (
@@ -91,22 +99,27 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
             title={name ? t('check.question.named', { name }) : t(`check.question.${kind}`)}
           />
           <SymptomChecklist bite={bite} date={date} onAnswer={submitAnswer} />
+          {!isCardAbove && card}
+          <NextDueCheck bite={bite} />
           <ReminderNotice />
         </>
       ) : (
         <EndedWatchCard bite={bite} />
       )}
-      <BiteLinks bite={bite} isActive={isActive} />
-      {kind === 'pet' && <PermethrinWarning />}
-      <SectionHeading title={t('facts.title')} />
-      <BiteFacts bite={bite} />
-      {status !== 'completed' && <CloseWatchButton bite={bite} />}
-      <Button
-        variant="dangerPlain"
-        icon="trash-can-outline"
-        label={t('delete.action')}
-        onPress={onDelete}
-      />
+      <ObservationLinks bite={bite} />
+      <Deferred>
+        <AdviceLinks bite={bite} />
+        <SectionHeading title={t('facts.title')} />
+        <BiteFacts bite={bite} />
+        <RecordLinks bite={bite} isActive={isActive} />
+        {status !== 'completed' && <CloseWatchButton bite={bite} />}
+        <Button
+          variant="dangerPlain"
+          icon="trash-can-outline"
+          label={t('delete.action')}
+          onPress={onDelete}
+        />
+      </Deferred>
     </Screen>
   );
 }

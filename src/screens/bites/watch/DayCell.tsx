@@ -1,20 +1,24 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import type { DayStatus } from '../../../data/bites/watch';
 
-export const DAY_CELL_RADIUS = 8;
-
 interface DayCellProps {
   /** Shown until the day is answered. Without it, the cell shows a dash. */
   day?: number;
   status: DayStatus;
+  isCurrent?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-export function DayCell({ day, status, style }: DayCellProps): ReactElement {
+export const DayCell = memo(function DayCell({
+  day,
+  status,
+  isCurrent = false,
+  style,
+}: DayCellProps): ReactElement {
   const { colors } = useTheme();
   const surfaces: Record<DayStatus, ViewStyle> = {
     symptoms: { backgroundColor: colors.danger },
@@ -23,7 +27,14 @@ export function DayCell({ day, status, style }: DayCellProps): ReactElement {
     upcoming: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.activity0 },
   };
   return (
-    <View style={[styles.cell, surfaces[status], style]}>
+    <View
+      style={[
+        styles.cell,
+        surfaces[status],
+        isCurrent && [styles.current, { outlineColor: colors.text }],
+        style,
+      ]}
+    >
       {status === 'symptoms' && <Icon name="exclamation-thick" size={16} color="onDanger" />}
       {status === 'noSymptoms' && <Icon name="check" size={16} color="primary" />}
       {(status === 'unanswered' || status === 'upcoming') && (
@@ -33,8 +44,9 @@ export function DayCell({ day, status, style }: DayCellProps): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: DAY_CELL_RADIUS },
+  cell: { alignItems: 'center', justifyContent: 'center', borderRadius: 8 },
+  current: { outlineStyle: 'solid', outlineWidth: 1.5, outlineOffset: 1 },
 });

@@ -7,10 +7,12 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Card } from '../../../components/Card';
 import { CallButton } from '../../../components/guide/CallButton';
 import { Icon } from '../../../components/Icon';
+import { ScaleIn } from '../../../components/ScaleIn';
 import { Text } from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Bite, SymptomCheck } from '../../../data/bites/bite';
 import { describeSymptoms } from '../../../data/bites/describeBite';
+import { getClinician, getSeekCareTitle } from '../../../data/bites/seekCare';
 import { isUrgentFeverNote } from '../../../data/bites/watchAdvice';
 import { getDiseaseHints } from '../../../data/care/diseaseHints';
 import { selectToday } from '../../../data/device/deviceSlice';
@@ -30,7 +32,7 @@ interface SeekCareCardProps extends Pick<ViewProps, 'onLayout'> {
 
 /** Disease hints follow the bite's country. The phone number follows where the user is now. */
 export function SeekCareCard({ bite, checks, onLayout }: SeekCareCardProps): ReactElement {
-  const { t } = useTranslation('bites');
+  const { t } = useTranslation(['bites', 'guide']);
   const navigation = useNavigation<AppNavigation>();
   const { isLargeText } = useTheme();
   const { formatDate } = useFormatters();
@@ -39,10 +41,10 @@ export function SeekCareCard({ bite, checks, onLayout }: SeekCareCardProps): Rea
   const today = useAppSelector(selectToday);
 
   const isPerson = bite.subject.kind !== 'pet';
-  const clinician = isPerson ? 'doctor' : 'vet';
+
   const symptoms = checks.flatMap((check) => check.symptoms);
   const pastCheck = checks.some(({ date }) => date >= today) ? undefined : checks.at(-1);
-  const title = pastCheck ? t(`seekCare.${clinician}.badge`) : t(`seekCare.${clinician}.today`);
+  const title = getSeekCareTitle(t, bite, !pastCheck);
   const feverNotes = content
     .getAftercare(bite.country)
     .filter(({ id }) => isPerson && symptoms.includes('fever') && isUrgentFeverNote(id));
@@ -50,52 +52,54 @@ export function SeekCareCard({ bite, checks, onLayout }: SeekCareCardProps): Rea
   useAnnouncement(title);
 
   return (
-    <Card tone="danger" role="alert" onLayout={onLayout}>
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          {!isLargeText && <Icon name="alert-circle" color="danger" />}
-          <Text role="heading" variant="bodyStrong" color="danger" style={styles.title}>
-            {title}
-          </Text>
+    <ScaleIn initialScale={0.95} onLayout={onLayout}>
+      <Card tone="danger" role="alert">
+        <View style={styles.texts}>
+          <View style={styles.titleLine}>
+            {!isLargeText && <Icon name="alert-circle" color="danger" />}
+            <Text role="heading" variant="bodyStrong" color="danger" style={styles.title}>
+              {title}
+            </Text>
+          </View>
+          {pastCheck && (
+            <Text variant="calloutStrong">
+              {`${formatDate(pastCheck.date)} · ${describeSymptoms(t, pastCheck.symptoms)}`}
+            </Text>
+          )}
+          {isPerson && symptoms.includes('expandingRedness') && (
+            <Text variant="bodyStrong">{t('seekCare.lyme')}</Text>
+          )}
+          {feverNotes.map(({ id, text }) => (
+            <Text key={id} variant="bodyStrong">
+              {text}
+            </Text>
+          ))}
+          <Text>{t(`seekCare.${getClinician(bite)}.message`)}</Text>
         </View>
-        {pastCheck && (
-          <Text variant="calloutStrong">
-            {`${formatDate(pastCheck.date)} · ${describeSymptoms(t, pastCheck.symptoms)}`}
-          </Text>
-        )}
-        {isPerson && symptoms.includes('expandingRedness') && (
-          <Text variant="bodyStrong">{t('seekCare.lyme')}</Text>
-        )}
-        {feverNotes.map(({ id, text }) => (
-          <Text key={id} variant="bodyStrong">
-            {text}
-          </Text>
-        ))}
-        <Text>{t(`seekCare.${clinician}.message`)}</Text>
-      </View>
-      {isPerson && <CallButton country={currentCountry} line="nonEmergency" />}
-      <ButtonRow>
-        <Button
-          variant="surface"
-          isCompact
-          label={t('seekCare.summary')}
-          onPress={() => navigation.navigate('BiteSummary', { biteId: bite.id })}
-        />
-        {isPerson && (
+        {isPerson && <CallButton country={currentCountry} line="nonEmergency" />}
+        <ButtonRow>
           <Button
             variant="surface"
             isCompact
-            label={t('seekCare.warningSigns')}
-            onPress={() => navigation.navigate('WarningSigns')}
+            label={t('seekCare.summary')}
+            onPress={() => navigation.navigate('BiteSummary', { biteId: bite.id })}
           />
+          {isPerson && (
+            <Button
+              variant="surface"
+              isCompact
+              label={t('guide:warningSigns.title')}
+              onPress={() => navigation.navigate('WarningSigns')}
+            />
+          )}
+        </ButtonRow>
+        {isPerson && (
+          <Text variant="caption" color="textSecondary">
+            {t('seekCare.regionalDiseases', { diseases: diseases.join(t('listSeparator')) })}
+          </Text>
         )}
-      </ButtonRow>
-      {isPerson && (
-        <Text variant="caption" color="textSecondary">
-          {t('seekCare.regionalDiseases', { diseases: diseases.join(t('listSeparator')) })}
-        </Text>
-      )}
-    </Card>
+      </Card>
+    </ScaleIn>
   );
 }
 

@@ -5,7 +5,6 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useTheme } from '../../../context/ThemeContext';
 import type { Bite } from '../../../data/bites/bite';
 import {
   getWatchDay,
@@ -17,11 +16,10 @@ import { selectToday } from '../../../data/device/deviceSlice';
 import { spacing } from '../../../data/theme/layout';
 import { useBiteDate } from '../../../hooks/bites/useBiteDate';
 import { useAppSelector } from '../../../hooks/useStore';
-import { DAY_CELL_RADIUS, DayCell } from './DayCell';
+import { DayCell } from './DayCell';
 
 const COLUMN_COUNT = 10;
-const OUTLINE_WIDTH = 1.5;
-const OUTLINE_GAP = 1;
+const CELL_GAP = 5;
 
 interface WatchOverviewProps {
   bite: Bite;
@@ -31,7 +29,7 @@ interface WatchOverviewProps {
 /** The grid is hidden from screen readers: the day-by-day list that it opens is its equivalent. */
 export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactElement {
   const { t } = useTranslation('bites');
-  const { colors } = useTheme();
+
   const today = useAppSelector(selectToday);
   const status = getWatchStatus(bite, today);
   const currentDay = status === 'active' ? getWatchDay(bite, today) : undefined;
@@ -61,6 +59,7 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
       </View>
       <Pressable
         aria-hidden
+        accessible={false}
         tabIndex={-1}
         onPress={onPress}
         style={({ pressed }) => [styles.grid, pressed && styles.pressed]}
@@ -68,12 +67,13 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
         {rows.map((row, index) => (
           <View key={index} style={styles.row}>
             {row.map(({ day, status: dayStatus }) => (
-              <View
+              <DayCell
                 key={day}
-                style={[styles.outline, day === currentDay && { borderColor: colors.text }]}
-              >
-                <DayCell day={day} status={dayStatus} style={styles.cell} />
-              </View>
+                day={day}
+                status={dayStatus}
+                isCurrent={day === currentDay}
+                style={styles.cell}
+              />
             ))}
           </View>
         ))}
@@ -108,16 +108,9 @@ const styles = StyleSheet.create({
   },
   pressed: { opacity: 0.65 },
   linkRow: { alignContent: 'center', paddingVertical: spacing.sm },
-  grid: { marginTop: spacing.sm + 2, marginHorizontal: -OUTLINE_WIDTH - OUTLINE_GAP },
-  row: { flexDirection: 'row' },
-  outline: {
-    flex: 1,
-    padding: OUTLINE_GAP,
-    borderWidth: OUTLINE_WIDTH,
-    borderColor: 'transparent',
-    borderRadius: DAY_CELL_RADIUS + OUTLINE_WIDTH + OUTLINE_GAP,
-  },
-  cell: { height: 27 },
+  grid: { gap: CELL_GAP, marginTop: spacing.md },
+  row: { flexDirection: 'row', gap: CELL_GAP },
+  cell: { flex: 1, height: 27 },
   link: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
   linkText: { flexShrink: 1 },
 });
