@@ -112,12 +112,12 @@ describe('a new bite', () => {
   test('stops explaining the denied camera once it is allowed in the settings', async () => {
     services.permissions.statuses.camera = 'denied';
     await press('Take photo');
-    expect(screen.getByText(/may not use the camera/)).toBeVisible();
+    expect(screen.getByText(/Camera access is off/)).toBeVisible();
 
     services.permissions.statuses.camera = 'granted';
     await resumeApp();
 
-    expect(screen.queryByText(/may not use the camera/)).toBeNull();
+    expect(screen.queryByText(/Camera access is off/)).toBeNull();
   });
 });
 

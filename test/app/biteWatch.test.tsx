@@ -205,9 +205,9 @@ describe('reminders', () => {
     await tapReminder(services);
     await press('No symptoms');
 
-    await press(/Today’s check is due/);
+    await press('Next check, Me · Right arm');
     await press('Nothing on the skin here');
-    await press(/^Bruno.*Today’s check is due/);
+    await press('Next check, Bruno · Ear');
     await press('No symptoms');
 
     expect(getStoredBite(services, bites[1].id).checks).toHaveLength(1);

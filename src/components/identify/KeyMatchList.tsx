@@ -36,7 +36,6 @@ export function KeyMatchList({ matches, renderAction }: KeyMatchListProps): Reac
           {renderAction(genus)}
         </Fragment>
       ))}
-
       <Footnote text={t('key.limits')} />
     </>
   );

@@ -1,10 +1,5 @@
-import { useRef, useState } from 'react';
-import {
-  ScrollView,
-  type LayoutChangeEvent,
-  type LayoutRectangle,
-  type ScrollViewProps,
-} from 'react-native';
+import { useRef, useState, type RefObject } from 'react';
+import type { LayoutChangeEvent, LayoutRectangle, ScrollView, ScrollViewProps } from 'react-native';
 import { spacing } from '../../data/theme/layout';
 import { useReducedMotion } from '../useReducedMotion';
 

@@ -60,7 +60,6 @@ export function IdentificationResultScreen({
               <ResultNote isWarning icon="alert-outline" message={t('result.lowConfidence')} />
             )}
             <ResultNote icon="information-outline" message={t('result.mayBeWrong')} />
-
             <View>
               {hasGenus ? attachButton : compareButton}
               {hasGenus ? compareButton : attachButton}

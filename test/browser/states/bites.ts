@@ -112,7 +112,7 @@ export const screenStates = [
     async reach(app) {
       await openOwnBite(app);
       await app.tap(app.t('bites:check.noSymptoms'));
-      await app.tap(app.t('bites:watch.due'));
+      await app.tap(app.t('bites:check.next'));
     },
   },
   {

@@ -10,7 +10,7 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import type { BodyLocation } from '../../../data/bites/bite';
 import { describeLocation } from '../../../data/bites/describeBite';
-import { MIN_TOUCH_SIZE, spacing } from '../../../data/theme/layout';
+import { spacing } from '../../../data/theme/layout';
 import { BodyDiagram } from './BodyDiagram';
 import { LocationList } from './LocationList';
 
@@ -85,8 +85,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingTop: spacing.sm,
+    minHeight: 52,
+    paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
   statusText: { flexShrink: 1 },

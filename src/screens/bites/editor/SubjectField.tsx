@@ -27,7 +27,6 @@ export function SubjectField({ subject, onChange }: SubjectFieldProps): ReactEle
         value={subject.kind}
         onChange={(kind) => onChange(kind === subject.kind ? subject : { kind, name: '' })}
       />
-
       {subject.kind !== 'self' && (
         <TextField
           label={t('editor.name')}

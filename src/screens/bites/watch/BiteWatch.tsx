@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
@@ -12,6 +12,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { useTheme } from '../../../context/ThemeContext';
 import type { Bite } from '../../../data/bites/bite';
+import { describeBite } from '../../../data/bites/describeBite';
 import { needsCare } from '../../../data/bites/seekCare';
 import {
   getCurrentCheckDate,
@@ -21,6 +22,7 @@ import {
 import { selectToday } from '../../../data/device/deviceSlice';
 import { useBiteTitle } from '../../../hooks/bites/useBiteTitle';
 import { useCheckAnswer } from '../../../hooks/bites/useCheckAnswer';
+import { useNextDueBite } from '../../../hooks/bites/useNextDueBite';
 import { useSeekCareScroll } from '../../../hooks/bites/useSeekCareScroll';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { AppNavigation } from '../../../Navigation/routes';
@@ -29,7 +31,6 @@ import { AdviceLinks, ObservationLinks, RecordLinks } from './BiteLinks';
 import { CheckFooter, needsCheckFooter } from './CheckFooter';
 import { CloseWatchButton } from './CloseWatchButton';
 import { EndedWatchCard } from './EndedWatchCard';
-import { NextDueCheck } from './NextDueCheck';
 import { SeekCareCard } from './SeekCareCard';
 import { SymptomChecklist } from './SymptomChecklist';
 import { WatchOverview } from './WatchOverview';
@@ -77,6 +78,23 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
 
   const onShowSeekCare = hasCard && scroll.isCardUnseen ? scroll.scrollToCard : undefined;
   const footerProps = { bite, date, hasFailed, onShowSeekCare, onAnswer: submitAnswer };
+  const nextBite = useNextDueBite(bite);
+
+  function renderFooter(): ReactNode {
+    if (!isActive) return null;
+    if (needsCheckFooter(footerProps)) return <CheckFooter {...footerProps} />;
+    return (
+      nextBite && (
+        <Button
+          variant="tonal"
+          icon="arrow-right"
+          label={t('check.next')}
+          spokenLabel={`${t('check.next')}, ${describeBite(t, nextBite)}`}
+          onPress={() => navigation.replace('BiteDetail', { biteId: nextBite.id })}
+        />
+      )
+    );
+  }
 
   return (
     <Screen
@@ -87,7 +105,7 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
           action={<EditButton onPress={() => navigation.navigate('BiteEditor', { biteId })} />}
         />
       }
-      footer={isActive && needsCheckFooter(footerProps) && <CheckFooter {...footerProps} />}
+      footer={renderFooter()}
     >
       <WatchOverview bite={bite} onPress={() => navigation.navigate('BiteDays', { biteId })} />
       {isCardAbove && card}
@@ -100,7 +118,6 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
           />
           <SymptomChecklist bite={bite} date={date} onAnswer={submitAnswer} />
           {!isCardAbove && card}
-          <NextDueCheck bite={bite} />
           <ReminderNotice />
         </>
       ) : (

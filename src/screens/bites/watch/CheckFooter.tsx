@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { SaveFailedNotice } from '../../../components/SaveFailedNotice';
 import { ScaleIn } from '../../../components/ScaleIn';
+import { useTheme } from '../../../context/ThemeContext';
 import type { Bite } from '../../../data/bites/bite';
 import type { CheckAnswer } from '../../../data/bites/checks';
 import { getSeekCareTitle } from '../../../data/bites/seekCare';
@@ -38,6 +39,7 @@ export function CheckFooter({
   onAnswer,
 }: CheckFooterProps): ReactElement {
   const { t } = useTranslation('bites');
+  const { isLargeText } = useTheme();
   const today = useAppSelector(selectToday);
   const check = findCheck(bite, date);
   const hasSymptomsToday = date >= today && Boolean(check?.symptoms.length);
@@ -48,6 +50,7 @@ export function CheckFooter({
         <ScaleIn initialScale={0.9}>
           <Button
             variant="danger"
+            isCompact={isLargeText}
             icon="alert-circle"
             label={getSeekCareTitle(t, bite, hasSymptomsToday)}
             onPress={onShowSeekCare}
