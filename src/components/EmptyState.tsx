@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { spacing } from '../data/theme/layout';
+import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -18,9 +19,13 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
+  const progress = useEntranceProgress();
+  const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.9, 1] });
   return (
     <View style={styles.container}>
-      <View style={styles.illustration}>{illustration}</View>
+      <Animated.View style={[styles.illustration, { opacity: progress, transform: [{ scale }] }]}>
+        {illustration}
+      </Animated.View>
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -55,6 +55,8 @@ function CountryList({ value, onChange }: CountryListProps): ReactElement {
 
 interface CountryPickerProps extends CountryListProps {
   title: string;
+  /** Says what the choice affects. */
+  hint?: string;
   isVisible: boolean;
   /** Also called after `onChange`. */
   onClose(): void;
@@ -62,6 +64,7 @@ interface CountryPickerProps extends CountryListProps {
 
 export function CountryPicker({
   title,
+  hint,
   isVisible,
   value,
   onChange,
@@ -74,6 +77,11 @@ export function CountryPicker({
 
   return (
     <Sheet isVisible={isVisible} title={title} onClose={onClose}>
+      {hint ? (
+        <Text variant="callout" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
       <CountryList value={value} onChange={selectCountry} />
     </Sheet>
   );

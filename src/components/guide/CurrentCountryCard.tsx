@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTheme } from '../../context/ThemeContext';
 import { chooseCountry } from '../../data/regions/regionThunks';
 import { useCurrentCountry } from '../../hooks/useCurrentCountry';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -12,7 +11,6 @@ import { CountryPicker } from './CountryPicker';
 export function CurrentCountryCard(): ReactElement {
   const { t } = useTranslation(['guide', 'countries']);
   const dispatch = useAppDispatch();
-  const { isLargeText } = useTheme();
   const country = useCurrentCountry();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   return (
@@ -20,12 +18,11 @@ export function CurrentCountryCard(): ReactElement {
       <ListRow
         icon="map-marker-outline"
         title={t('country.adviceFor', { country: t(`countries:${country ?? 'other'}`) })}
-        // With large text, the hint would push the first aid off the screen.
-        subtitle={isLargeText ? undefined : t('country.changeHint')}
         onPress={() => setIsPickerVisible(true)}
       />
       <CountryPicker
         title={t('country.title')}
+        hint={t('country.changeHint')}
         isVisible={isPickerVisible}
         value={country}
         onChange={(chosenCountry) => dispatch(chooseCountry(chosenCountry))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAP_WINDOW_DAYS } from '../../data/sightings/contract/limits';
 import type { MapCell } from '../../data/sightings/map/mapCells';
 import { spacing } from '../../data/theme/layout';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from '../IconButton';
 import { LoadingIndicator } from '../LoadingIndicator';
 import { Text } from '../Text';
@@ -24,12 +25,14 @@ export function ViewSummary({
   const { t } = useTranslation('map');
   const count = visibleCells.reduce((sum, cell) => sum + cell.count, 0);
   const emptyTitle = isLoading ? t('summary.loading') : t('summary.emptyTitle');
+  const title = count > 0 ? t('reportCount', { count }) : emptyTitle;
+  useAnnouncement(isLoading ? undefined : title);
   return (
     <View style={styles.summary}>
       <View style={styles.row}>
         <View style={styles.texts}>
           <Text role="heading" variant="heading">
-            {count > 0 ? t('reportCount', { count }) : emptyTitle}
+            {title}
           </Text>
           <Text variant="callout" color="textSecondary">
             {t('summary.scope', { days: MAP_WINDOW_DAYS })}

@@ -8,8 +8,8 @@ const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.61;
 
-/** A run of Latin letters, and the punctuation mark or hyphen that stays on its line. */
-const WORD_PATTERN = /[A-Za-zÀ-ž]+[^\sA-Za-zÀ-ž]?/g;
+/** A run of Latin letters and slashes, and the punctuation mark or hyphen that stays on its line. */
+const WORD_PATTERN = /[A-Za-zÀ-ž@/]+[^\sA-Za-zÀ-ž]?/g;
 
 /** Returns the width of `text` on one line, in ems. */
 export function estimateTextWidth(text: string): number {

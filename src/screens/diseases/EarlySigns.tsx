@@ -9,10 +9,10 @@ import {
 } from '../../components/illustrations/RashIllustration';
 import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
 import type { Disease } from '../../data/content/contentPack';
 import type { DiseaseId } from '../../data/content/diseaseIds';
 import { spacing } from '../../data/theme/layout';
-import { useContentWidth } from '../../hooks/useContentWidth';
 
 interface RashExample {
   pattern: RashPattern;
@@ -43,7 +43,7 @@ const RASH_EXAMPLES: Partial<Record<DiseaseId, RashExample[]>> = {
 
 export function EarlySigns({ disease }: { disease: Disease }): ReactElement {
   const { t } = useTranslation('guide');
-  const width = (useContentWidth() - 2 * spacing.lg - 2 * spacing.sm) / 3;
+  const width = (useTheme().contentWidth - 2 * spacing.lg - 2 * spacing.sm) / 3;
   const examples = RASH_EXAMPLES[disease.id];
   return (
     <ListGroup>

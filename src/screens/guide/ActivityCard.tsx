@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
@@ -8,6 +8,7 @@ import { ACTIVITY_NAMES } from '../../data/regions/activity';
 import type { ActivityLevel } from '../../data/regions/regions';
 import { radius, spacing } from '../../data/theme/layout';
 import { useMonthFormatter } from '../../hooks/guide/useMonthFormatter';
+import { useEntranceProgress } from '../../hooks/useEntranceProgress';
 
 const LEVELS = [0, 1, 2, 3] as const;
 const BAR_HEIGHTS = [6, 22, 40, 60] as const;
@@ -16,9 +17,11 @@ interface MonthBarProps {
   monthIndex: number;
   level: ActivityLevel;
   isCurrent: boolean;
+  /** Scales the bar's height, from 0 to 1. */
+  growth: Animated.Value;
 }
 
-function MonthBar({ monthIndex, level, isCurrent }: MonthBarProps): ReactElement {
+function MonthBar({ monthIndex, level, isCurrent, growth }: MonthBarProps): ReactElement {
   const { t } = useTranslation('guide');
   const { colors } = useTheme();
   const formatMonth = useMonthFormatter();
@@ -37,10 +40,11 @@ function MonthBar({ monthIndex, level, isCurrent }: MonthBarProps): ReactElement
       }
       style={[styles.month, { borderColor: isCurrent ? colors.text : 'transparent' }]}
     >
-      <View
+      <Animated.View
         style={[
           styles.bar,
           { height: BAR_HEIGHTS[level], backgroundColor: colors[`activity${level}`] },
+          { transform: [{ scaleY: growth }] },
         ]}
       />
       <Text
@@ -63,6 +67,7 @@ interface ActivityCardProps {
 export function ActivityCard({ activity, monthIndex }: ActivityCardProps): ReactElement {
   const { t } = useTranslation('guide');
   const { colors } = useTheme();
+  const growth = useEntranceProgress();
   return (
     <Card>
       <Text role="heading" variant="bodyStrong">
@@ -70,7 +75,13 @@ export function ActivityCard({ activity, monthIndex }: ActivityCardProps): React
       </Text>
       <View style={styles.strip}>
         {activity.map((level, index) => (
-          <MonthBar key={index} monthIndex={index} level={level} isCurrent={index === monthIndex} />
+          <MonthBar
+            key={index}
+            monthIndex={index}
+            level={level}
+            isCurrent={index === monthIndex}
+            growth={growth}
+          />
         ))}
       </View>
       <View aria-hidden style={styles.legend}>
@@ -107,7 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: radius.small + 2,
   },
-  bar: { width: '68%', maxWidth: 22, borderRadius: 6 },
+  bar: { width: '68%', maxWidth: 22, borderRadius: 6, transformOrigin: 'bottom' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   swatch: { width: 9, borderRadius: 3 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Deferred } from '../../components/Deferred';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
@@ -24,10 +24,13 @@ import { RiskAreas } from './RiskAreas';
 import { SpeciesCarousel } from './SpeciesCarousel';
 
 const HERO_HEIGHT = 260;
+/** In a shorter window, or with larger text, the year would push first aid below the fold. */
+const MIN_HEIGHT_FOR_YEAR_FIRST = 700;
 
 export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement {
   const { t } = useTranslation('guide');
-  const { isLargeText } = useTheme();
+  const { fontScale } = useTheme();
+  const isFirstAidOnTop = useWindowDimensions().height / fontScale < MIN_HEIGHT_FOR_YEAR_FIRST;
   const region = useRegion();
   const monthIndex = Number(useAppSelector(selectToday).slice(5, 7)) - 1;
   const openRegionPicker = (): void => navigation.navigate('RegionPicker');
@@ -55,12 +58,11 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
       headline={<ActivityHeadline level={region.activity?.[monthIndex]} monthIndex={monthIndex} />}
     >
       <View style={screenStyles.content}>
-        {/* With large text, the year would push first aid off the screen. */}
-        {isLargeText && removalCard}
+        {isFirstAidOnTop && removalCard}
         <UnreadableDataNotice />
         <LocationNotice onOpenRegionPicker={openRegionPicker} />
         {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
-        {!isLargeText && removalCard}
+        {!isFirstAidOnTop && removalCard}
         <SpeciesCarousel
           key={region.id}
           region={region}

@@ -11,9 +11,8 @@ import type { Region, Species } from '../../data/content/contentPack';
 import type { SpeciesId } from '../../data/content/species';
 import { spacing } from '../../data/theme/layout';
 import { useContentPack } from '../../hooks/useContentPack';
-import { useContentWidth } from '../../hooks/useContentWidth';
 
-const CARD_WIDTH = 164;
+const CARD_WIDTH = 156;
 
 interface SpeciesCardProps {
   species: Species;
@@ -57,15 +56,14 @@ interface SpeciesCarouselProps {
 
 export function SpeciesCarousel({ region, onOpen }: SpeciesCarouselProps): ReactElement {
   const { t } = useTranslation('guide');
-  const { fontScale } = useTheme();
+  const { contentWidth, fontScale } = useTheme();
   const contentPack = useContentPack();
-  const contentWidth = useContentWidth();
   const { speciesIds } = region;
   // One or two cards fill the row. With more, part of the next card shows that the row scrolls.
   const fittedWidth =
     speciesIds.length <= 2
       ? (contentWidth + spacing.md) / speciesIds.length - spacing.md
-      : Math.min(CARD_WIDTH, contentWidth / 2.3);
+      : CARD_WIDTH;
   const width = Math.min(contentWidth, fittedWidth * Math.max(1, fontScale));
   return (
     <>

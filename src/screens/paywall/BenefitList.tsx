@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
 import { spacing } from '../../data/theme/layout';
 
 const benefits = [
@@ -14,8 +15,9 @@ const benefits = [
 
 export function BenefitList(): ReactElement {
   const { t } = useTranslation('paywall');
+  const { isLargeText } = useTheme();
   return (
-    <View style={styles.list}>
+    <View style={[styles.list, isLargeText && styles.largeTextList]}>
       {benefits.map(({ id, icon }) => (
         <View key={id} style={styles.row}>
           <IconCircle name={icon} size={34} />
@@ -28,6 +30,7 @@ export function BenefitList(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  largeTextList: { gap: spacing.xl },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
 });

@@ -11,7 +11,6 @@ import { useTheme } from '../../context/ThemeContext';
 import type { RemovalGuide } from '../../data/content/contentPack';
 import type { RemovalStepId } from '../../data/content/removal';
 import { radius, spacing } from '../../data/theme/layout';
-import { useContentWidth } from '../../hooks/useContentWidth';
 
 const SCENES: Record<RemovalStepId, RemovalScene> = {
   gloves: 'gloves',
@@ -32,6 +31,8 @@ const SCENES: Record<RemovalStepId, RemovalScene> = {
   cream: 'cream',
 };
 
+const NUMBER_SIZE = 32;
+
 interface RemovalStepCardProps {
   step: RemovalGuide['steps'][number];
   number: number;
@@ -39,8 +40,8 @@ interface RemovalStepCardProps {
 
 export function RemovalStepCard({ step, number }: RemovalStepCardProps): ReactElement {
   const { t } = useTranslation('guide');
-  const { colors } = useTheme();
-  const pictureWidth = useContentWidth() - 2 * spacing.lg;
+  const { colors, contentWidth } = useTheme();
+  const pictureWidth = contentWidth - 2 * spacing.lg;
   return (
     <Card>
       <View
@@ -54,7 +55,12 @@ export function RemovalStepCard({ step, number }: RemovalStepCardProps): ReactEl
             {number}
           </Text>
         </View>
-        <Text variant="heading" maxScale={1.3} style={styles.title}>
+        <Text
+          variant="heading"
+          maxScale={1.3}
+          availableWidth={pictureWidth - NUMBER_SIZE - spacing.md}
+          style={styles.title}
+        >
           {step.title}
         </Text>
       </View>
@@ -69,8 +75,8 @@ const styles = StyleSheet.create({
   number: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 32,
-    height: 32,
+    width: NUMBER_SIZE,
+    height: NUMBER_SIZE,
     borderRadius: radius.pill,
   },
   title: { flex: 1 },
