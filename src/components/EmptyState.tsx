@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../data/theme/layout';
-import { useEntranceProgress } from '../hooks/useEntranceProgress';
+import { ScaleIn } from './ScaleIn';
 import { Text } from './Text';
 
 interface EmptyStateProps {
@@ -19,13 +19,11 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactElement {
-  const progress = useEntranceProgress();
-  const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.9, 1] });
   return (
     <View style={styles.container}>
-      <Animated.View style={[styles.illustration, { opacity: progress, transform: [{ scale }] }]}>
+      <ScaleIn initialScale={0.9} style={styles.illustration}>
         {illustration}
-      </Animated.View>
+      </ScaleIn>
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

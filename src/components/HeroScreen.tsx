@@ -14,7 +14,7 @@ const SCENERY_WIDTH = 104;
 /** Returns the width of the headline: beside the scenery, or the full width for large text. */
 export function useHeadlineWidth(): number {
   const { contentWidth, isLargeText } = useTheme();
-  return contentWidth - (isLargeText ? 0 : SCENERY_WIDTH);
+  return contentWidth - (isLargeText ? spacing.xs : SCENERY_WIDTH);
 }
 
 interface HeroScreenProps {
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  headline: { paddingLeft: spacing.xs },
+  headline: { marginLeft: spacing.xs },
 });

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
 import { radius, spacing } from '../../data/theme/layout';
-import { useContentWidth } from '../../hooks/useContentWidth';
 import { IconCircle } from '../IconCircle';
 import { TickThumbnail } from '../TickThumbnail';
 import { Touchable } from '../Touchable';
@@ -20,7 +20,7 @@ interface KeyCandidatesProps {
 /** The six genera beside the user's photo. Those that the answers exclude are faded. */
 export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactElement {
   const { t } = useTranslation('identify');
-  const contentWidth = useContentWidth();
+  const contentWidth = useTheme().contentWidth;
   const [isEnlarged, setIsEnlarged] = useState(false);
   const isPhotoBeside = photo !== undefined && !isEnlarged;
   // Beside the genera, the photo takes two of five columns and both rows.

@@ -1,9 +1,10 @@
 /** Upper estimates of the bundled fonts' character widths, in ems. The first match applies. */
 const CHARACTER_WIDTHS: [pattern: RegExp, width: number][] = [
-  [/[ijlíłI ]/, 0.3],
-  [/[frtř]/, 0.43],
-  [/[mwMW]/, 0.92],
-  [/[A-Z]/, 0.74],
+  [/[ijlíł ]/, 0.32],
+  [/[frstzřI]/, 0.5],
+  [/[hnu]/, 0.64],
+  [/[mwMW]/, 0.98],
+  [/[A-Z]/, 0.82],
   [/[\u1100-\uffff]/, 1],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.61;

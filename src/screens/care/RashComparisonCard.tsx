@@ -8,10 +8,10 @@ import {
   type SkinTone,
 } from '../../components/illustrations/RashIllustration';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
 import { FIGURES } from '../../data/content/figures';
 import { spacing } from '../../data/theme/layout';
 import { useContentPack } from '../../hooks/useContentPack';
-import { useContentWidth } from '../../hooks/useContentWidth';
 
 type RashKind = 'reaction' | 'expanding';
 
@@ -28,7 +28,7 @@ const TRAITS = ['timing', 'size', 'feel'] as const;
 export function RashComparisonCard({ kind }: { kind: RashKind }): ReactElement {
   const { t } = useTranslation('care');
   const { formatFigure } = useContentPack();
-  const innerWidth = useContentWidth() - 2 * spacing.lg;
+  const innerWidth = useTheme().contentWidth - 2 * spacing.lg;
   const pictureWidth = (innerWidth - (SKIN_TONES.length - 1) * spacing.sm) / SKIN_TONES.length;
   const figures = {
     biteReactionHours: formatFigure(FIGURES.biteReactionHours),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { displayName } from '../../../app.json';
 import { HeroButton, HeroIconButton } from '../../components/HeroButton';
-import { HeroScreen } from '../../components/HeroScreen';
+import { HeroScreen, useHeadlineWidth } from '../../components/HeroScreen';
 import { screenStyles } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
@@ -44,6 +44,7 @@ interface GateLayoutProps {
 export function GateLayout({ action, children }: GateLayoutProps): ReactElement {
   const { t } = useTranslation('paywall');
   const { colors } = useTheme();
+  const headlineWidth = useHeadlineWidth();
   return (
     <HeroScreen
       isHeroFlexible
@@ -56,7 +57,7 @@ export function GateLayout({ action, children }: GateLayoutProps): ReactElement 
       }
       headline={
         <>
-          <Text role="heading" variant="display" color="onHero">
+          <Text role="heading" variant="display" availableWidth={headlineWidth} color="onHero">
             {displayName}
           </Text>
           <Text variant="callout" color="onHero" maxScale={1.5}>

@@ -36,18 +36,20 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
           isLoading={transaction.status === 'restoring'}
           onPress={transaction.startRestore}
         />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('termsLink')}
-          onPress={() => navigation.navigate('Terms')}
-        />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('privacyLink')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
+        <View style={styles.legalLinks}>
+          <Button
+            isCompact
+            variant="plain"
+            label={t('termsLink')}
+            onPress={() => navigation.navigate('Terms')}
+          />
+          <Button
+            isCompact
+            variant="plain"
+            label={t('privacyLink')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+        </View>
       </View>
       <FirstAidLinks />
     </GateLayout>
@@ -56,4 +58,10 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginVertical: -6 },
+  legalLinks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    maxWidth: '100%',
+  },
 });

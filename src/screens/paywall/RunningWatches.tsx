@@ -7,6 +7,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { selectActiveBites } from '../../data/bites/biteSelectors';
+import { needsCare } from '../../data/bites/seekCare';
 import { spacing } from '../../data/theme/layout';
 import { useAppSelector } from '../../hooks/useStore';
 import type { AppNavigation } from '../../Navigation/routes';
@@ -17,6 +18,7 @@ export function RunningWatches(): ReactElement | null {
   const navigation = useNavigation<AppNavigation>();
   const bites = useAppSelector(selectActiveBites);
   if (bites.length === 0) return null;
+  const sortedBites = [...bites.filter(needsCare), ...bites.filter((bite) => !needsCare(bite))];
   return (
     <View style={styles.section}>
       <View style={styles.texts}>
@@ -28,7 +30,7 @@ export function RunningWatches(): ReactElement | null {
         </Text>
       </View>
       <ListGroup>
-        {bites.map((bite) => (
+        {sortedBites.map((bite) => (
           <BiteRow
             key={bite.id}
             bite={bite}

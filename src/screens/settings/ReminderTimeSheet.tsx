@@ -11,14 +11,17 @@ import { useTheme } from '../../context/ThemeContext';
 import { selectSettings } from '../../data/settings/settingsSlice';
 import { updateSettings } from '../../data/settings/settingsThunks';
 import { spacing } from '../../data/theme/layout';
+import { estimateTextWidth } from '../../data/theme/textWidth';
+import { getTextStyle } from '../../data/theme/typography';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormatters } from '../../hooks/useFormatters';
 import { usePermission } from '../../hooks/usePermission';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 
 const hours = Array.from({ length: 24 }, (_, hour) => hour);
-/** Fits "10:00 PM" at the default text size. */
-const MIN_CELL_WIDTH = 108;
+const MAX_COLUMN_COUNT = 4;
+/** The padding and border of a Chip, and the gap beside it. */
+const CELL_PADDING = 38;
 
 interface HourGridProps {
   label: string;
@@ -27,12 +30,11 @@ interface HourGridProps {
 }
 
 function HourGrid({ label, value, onChange }: HourGridProps): ReactElement {
-  const { contentWidth, fontScale } = useTheme();
+  const theme = useTheme();
   const { formatHour } = useFormatters();
-  const columnCount = Math.max(
-    1,
-    Math.floor((contentWidth + spacing.sm) / (MIN_CELL_WIDTH * fontScale)),
-  );
+  const labelWidth = estimateTextWidth(formatHour(22)) * getTextStyle('callout', theme).fontSize;
+  const fittingCount = Math.floor((theme.contentWidth + spacing.sm) / (labelWidth + CELL_PADDING));
+  const columnCount = Math.max(1, Math.min(fittingCount, MAX_COLUMN_COUNT));
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {hours.map((hour) => (

@@ -11,9 +11,9 @@ import {
 import { getPetAreaAt, PET_ASPECT_RATIO } from '../../../components/illustrations/petAreas';
 import { PetFigure } from '../../../components/illustrations/PetFigure';
 import { Text } from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
 import type { BodyLocation } from '../../../data/bites/bite';
 import { spacing } from '../../../data/theme/layout';
-import { useContentWidth } from '../../../hooks/useContentWidth';
 
 const MAX_DIAGRAM_WIDTH = 300;
 const VIEWS: BodyView[] = ['front', 'back'];
@@ -59,7 +59,7 @@ interface BodyDiagramProps {
 /** Hidden from screen readers, which use the list of the same locations. */
 export function BodyDiagram({ isPet, location, onChange }: BodyDiagramProps): ReactElement {
   const { t } = useTranslation('bites');
-  const width = Math.min(useContentWidth() - 2 * spacing.lg, MAX_DIAGRAM_WIDTH);
+  const width = Math.min(useTheme().contentWidth - 2 * spacing.lg, MAX_DIAGRAM_WIDTH);
   const area = location?.bodyArea;
 
   function selectBodyZone(bodyView: BodyView, x: number, y: number): void {

@@ -1,5 +1,0 @@
-import { useTheme } from '../context/ThemeContext';
-
-export function useContentWidth(): number {
-  return useTheme().contentWidth;
-}
