@@ -8,15 +8,19 @@ import type { Disease } from '../../data/content/contentPack';
 import type { Range } from '../../data/content/figures';
 import { radius, spacing } from '../../data/theme/layout';
 
-/** The axis is a multiple of this many days long, so that its quarters are round numbers. */
+/** The axis is a multiple of this many days long, so that its midpoint is a round number. */
 const AXIS_UNIT_DAYS = 20;
-const AXIS_QUARTERS = [1, 2, 3, 4];
 
 function IncubationBar({ days: [minDays, maxDays] }: { days: Range }): ReactElement {
   const { t } = useTranslation('guide');
   const { colors } = useTheme();
   const axisDays = Math.ceil(maxDays / AXIS_UNIT_DAYS) * AXIS_UNIT_DAYS;
-  const labelProps = { variant: 'caption', color: 'textSecondary', maxScale: 1.2 } as const;
+  const labelProps = {
+    variant: 'caption',
+    color: 'textSecondary',
+    maxScale: 1.2,
+    style: styles.axisLabel,
+  } as const;
   return (
     <View aria-hidden style={styles.chart}>
       <View style={[styles.track, { backgroundColor: colors.border }]}>
@@ -27,19 +31,12 @@ function IncubationBar({ days: [minDays, maxDays] }: { days: Range }): ReactElem
         <View style={{ flex: axisDays - maxDays }} />
       </View>
       <View style={styles.axis}>
-        <View style={styles.halfStep} />
-        {AXIS_QUARTERS.map((quarter) => (
-          <Text
-            key={quarter}
-            {...labelProps}
-            align={quarter === 4 ? 'right' : 'center'}
-            style={quarter === 4 ? styles.halfStep : styles.step}
-          >
-            {(axisDays * quarter) / 4}
-          </Text>
-        ))}
-        <Text {...labelProps} style={styles.origin}>
-          {t('diseases.bite')}
+        <Text {...labelProps}>{t('diseases.bite')}</Text>
+        <Text {...labelProps} align="center">
+          {axisDays / 2}
+        </Text>
+        <Text {...labelProps} align="right">
+          {axisDays}
         </Text>
       </View>
     </View>
@@ -82,7 +79,5 @@ const styles = StyleSheet.create({
   track: { flexDirection: 'row', height: 12, borderRadius: radius.pill },
   range: { borderRadius: radius.pill },
   axis: { flexDirection: 'row' },
-  origin: { position: 'absolute', left: 0 },
-  step: { flex: 2 },
-  halfStep: { flex: 1 },
+  axisLabel: { flex: 1 },
 });

@@ -23,7 +23,8 @@ export function ActivityHeadline({ level, monthIndex }: ActivityHeadlineProps): 
   const levelName = level === undefined ? undefined : ACTIVITY_NAMES[level];
   const label = levelName ? t(`activity.${levelName}.label`) : t('home.noSeason');
   const advice = levelName ? t(`activity.${levelName}.advice`) : t('home.noSeasonAdvice');
-  const fontSize = Math.min(MAX_FONT_SIZE, useHeadlineWidth() / estimateTextWidth(label));
+  // One point less than the exact fit, which rounding could wrap.
+  const fontSize = Math.min(MAX_FONT_SIZE, useHeadlineWidth() / estimateTextWidth(label) - 1);
   return (
     <>
       <Text variant="callout" color="onHero" maxScale={1.5}>
