@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
   pill: {
     width: 52,
     height: 30,
+    // A tab with a short label gives room to one with a long label.
+    marginHorizontal: -spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -7,6 +7,7 @@ import type { ActivityLevel } from '../../data/regions/regions';
 import { estimateTextWidth } from '../../data/theme/textWidth';
 import { useMonthFormatter } from '../../hooks/guide/useMonthFormatter';
 
+const MIN_FONT_SIZE = 22;
 const MAX_FONT_SIZE = 62;
 const LINE_HEIGHT_RATIO = 1.22;
 
@@ -16,7 +17,7 @@ interface ActivityHeadlineProps {
   monthIndex: number;
 }
 
-/** This month's tick activity, on one line and as large as it fits. */
+/** This month's tick activity, as large as fits on one line. */
 export function ActivityHeadline({ level, monthIndex }: ActivityHeadlineProps): ReactElement {
   const { t } = useTranslation('guide');
   const formatMonth = useMonthFormatter();
@@ -24,7 +25,8 @@ export function ActivityHeadline({ level, monthIndex }: ActivityHeadlineProps): 
   const label = levelName ? t(`activity.${levelName}.label`) : t('home.noSeason');
   const advice = levelName ? t(`activity.${levelName}.advice`) : t('home.noSeasonAdvice');
   // One point less than the exact fit, which rounding could wrap.
-  const fontSize = Math.min(MAX_FONT_SIZE, useHeadlineWidth() / estimateTextWidth(label) - 1);
+  const fittingSize = useHeadlineWidth() / estimateTextWidth(label) - 1;
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.min(fittingSize, MAX_FONT_SIZE));
   return (
     <>
       <Text variant="callout" color="onHero" maxScale={1.5}>
