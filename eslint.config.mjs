@@ -43,6 +43,12 @@ const literalTextSelectors = [
   'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
 ];
 
+const bareTextSelectors = [
+  "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal",
+  "JSXElement[openingElement.name.name!='Text'] > JSXText[value=/^ +$/]",
+  'JSXFragment > JSXExpressionContainer > Literal',
+];
+
 /** Libraries that need a phone. Only adapters in a native/ directory import them. */
 const phoneLibraries = [
   '@dr.pogodin/react-native-fs',
@@ -129,6 +135,10 @@ export default [
       'no-restricted-syntax': [
         'error',
         { selector: iteratorHelperSelector, message: 'Hermes has no iterator helpers.' },
+        ...bareTextSelectors.map((selector) => ({
+          selector,
+          message: 'Text outside Text is an error on phones.',
+        })),
         ...literalTextSelectors.map((selector) => ({ selector, message: 'Use a translation.' })),
       ],
     },
