@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { compileFunction } from 'node:vm';
-import { loadAndCompile, loadLiteRt, Tensor } from '@litertjs/core';
-import { MODEL_INPUT_SIZE, type RunModel } from '../../src/data/identification/pipeline/model';
+import { loadLiteRt } from '@litertjs/core';
+import { compileLiteRtModel } from '../../dev/services/compileLiteRtModel';
+import type { RunModel } from '../../src/data/identification/pipeline/model';
 
 const PROJECT_DIRECTORY = resolve(__dirname, '../..');
 const WASM_DIRECTORY = resolve(PROJECT_DIRECTORY, 'node_modules/@litertjs/core/wasm');
@@ -28,14 +29,5 @@ function initializeLiteRt(): Promise<unknown> {
 export async function loadModel(modelPath = MODEL_PATH): Promise<RunModel> {
   initialization ??= initializeLiteRt();
   await initialization;
-  const modelBytes = new Uint8Array(readFileSync(modelPath));
-  const model = await loadAndCompile(modelBytes, { accelerator: 'wasm' });
-
-  return async (pixels) => {
-    const input = new Tensor(new Uint8Array(pixels), [1, MODEL_INPUT_SIZE, MODEL_INPUT_SIZE, 3]);
-    const outputs = await model.run([input]).finally(() => input.delete());
-    const scores = Float32Array.from(await outputs[0]!.data());
-    outputs.forEach((output) => output.delete());
-    return scores;
-  };
+  return compileLiteRtModel(new Uint8Array(readFileSync(modelPath)));
 }

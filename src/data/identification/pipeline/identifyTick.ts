@@ -11,6 +11,12 @@ import { rankGenera, type Identification } from './rankGenera';
 import { resampleSquare } from './resampleSquare';
 import { assertValidImage, getCentreSquare, type RgbImage, type Square } from './rgbImage';
 
+/** The sides of the centred crops, relative to the shorter side of the image. */
+const CENTRE_CROP_FRACTIONS = [1, 0.6, 0.35];
+const ROTATED_VIEW_COUNT = 3;
+/** The weight of a view in which the model sees no tick. */
+const MINIMUM_VIEW_WEIGHT = 0.1;
+
 interface View {
   square: Square;
   scores: Scores;
@@ -37,7 +43,7 @@ function getTickScore({ scores }: View): number {
 
 /** Weights each view by its tick score, so that a crop that missed the tick counts for little. */
 function averageViews(views: readonly View[]): Scores {
-  const getWeight = (view: View): number => getTickScore(view) + 0.05;
+  const getWeight = (view: View): number => getTickScore(view) ** 2 + MINIMUM_VIEW_WEIGHT;
   const totalWeight = views.reduce((sum, view) => sum + getWeight(view), 0);
   return createScores(
     (label) =>
@@ -45,9 +51,15 @@ function averageViews(views: readonly View[]): Scores {
   );
 }
 
+function getCandidateSquares(image: RgbImage): Square[] {
+  const centreSquares = CENTRE_CROP_FRACTIONS.map((fraction) => getCentreSquare(image, fraction));
+  const darkSpotSquare = locateDarkSpot(image);
+  return darkSpotSquare ? [...centreSquares, darkSpotSquare] : centreSquares;
+}
+
 /**
- * Classifies three candidate crops, then two more rotations of the most tick-like one, and
- * averages the five views. Control returns to the event loop before each inference.
+ * Classifies up to four candidate crops, then the three most tick-like of them again rotated, and
+ * averages the views. Control returns to the event loop before each inference.
  */
 export async function identifyTick(
   image: RgbImage,
@@ -55,21 +67,14 @@ export async function identifyTick(
   establishedGenera?: readonly Genus[],
 ): Promise<Identification> {
   assertValidImage(image);
-  const candidateSquares = [
-    getCentreSquare(image, 1),
-    getCentreSquare(image, 0.55),
-    locateDarkSpot(image) ?? getCentreSquare(image, 0.3),
-  ];
-
   const views: View[] = [];
-  for (const square of candidateSquares) {
+  for (const square of getCandidateSquares(image)) {
     views.push(await classifyView(image, runModel, square, 0));
   }
-  const bestView = views.reduce((best, view) =>
-    getTickScore(view) > getTickScore(best) ? view : best,
-  );
-  for (const quarterTurnCount of [1, 2]) {
-    views.push(await classifyView(image, runModel, bestView.square, quarterTurnCount));
+
+  views.sort((first, second) => getTickScore(second) - getTickScore(first));
+  for (const [index, { square }] of views.slice(0, ROTATED_VIEW_COUNT).entries()) {
+    views.push(await classifyView(image, runModel, square, index + 1));
   }
   return rankGenera(averageViews(views), establishedGenera);
 }

@@ -6,7 +6,7 @@ const GRID_SIZE = 96;
 const SPOT_RADII = [1, 2, 3, 5, 8, 12];
 /** The side of the returned square relative to the spot, which leaves room for the legs. */
 const CONTEXT_FACTOR = 4.5;
-/** The lowest resolution of the model's training scenes, in pixels. */
+/** A smaller crop, in pixels, holds too little detail to classify. */
 const MINIMUM_SQUARE_SIDE = 64;
 /** Fainter spots are sensor noise or surface grain. */
 const MINIMUM_SPOT_SCORE = 0.02;
