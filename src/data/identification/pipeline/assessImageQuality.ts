@@ -3,7 +3,7 @@ import { assertValidImage, getCentreSquare, getLuminance, type RgbImage } from '
 
 export type ImageQuality = 'usable' | 'tooSmall' | 'tooDark' | 'blurred';
 
-export const MINIMUM_IMAGE_SIDE = 64;
+const MINIMUM_IMAGE_SIDE = 64;
 const THUMBNAIL_SIZE = 112;
 /** An image is too dark when fewer than `MINIMUM_LIT_FRACTION` of its pixels reach this value. */
 const LIT_LUMINANCE = 40;

@@ -2,11 +2,11 @@ import { GENERA, type Genus } from '../../sightings/contract/genera';
 import { createScores, LABELS, type Label, type Scores } from './model';
 
 /** A top score below this value is reported as uncertain. */
-export const GENUS_THRESHOLD = 0.5;
+const GENUS_THRESHOLD = 0.5;
 /** Stricter than `GENUS_THRESHOLD`, because dismissing a real tick is the worst error. */
-export const NOT_A_TICK_THRESHOLD = 0.8;
+const NOT_A_TICK_THRESHOLD = 0.8;
 /** A top score below this value carries a low-confidence warning. */
-export const HIGH_CONFIDENCE_THRESHOLD = 0.8;
+const HIGH_CONFIDENCE_THRESHOLD = 0.8;
 /** The factor on the odds of a genus that is not established in the user's region. */
 const UNESTABLISHED_GENUS_WEIGHT = 0.25;
 
