@@ -42,3 +42,12 @@ test('a position in Australia changes the region and the removal steps, on the d
   assert.deepEqual(externalUrls, []);
   assert.deepEqual(errors, []);
 });
+
+test('the removal card is above the tab bar on a small phone', async () => {
+  const { page, t } = await session.openApp({ viewport: { width: 320, height: 568 } });
+
+  const card = await page.getByRole('button', { name: t('guide:home.foundTick') }).boundingBox();
+  const tabBar = await page.getByRole('tablist').boundingBox();
+
+  assert.ok(card.y + card.height < tabBar.y, `the card is at y=${card.y}`);
+});

@@ -91,6 +91,7 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
           <DroppedReportNotice key={report.id} report={report} />
         ))}
         {status === 'failed' && <ConnectionNotice fetchedAt={fetchedAt} onRetry={reload} />}
+        {queue.pending.length > 0 && <WaitingReports reports={queue.pending} />}
         {selectedCell && (
           <CellSummary
             cell={selectedCell}
@@ -106,7 +107,6 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
             onOpenList={() => setOpenSheet('list')}
           />
         )}
-        {queue.pending.length > 0 && <WaitingReports reports={queue.pending} />}
         <UnreadableDataNotice keyPrefix="reportQueue" />
       </MapPanel>
       <CellListSheet
