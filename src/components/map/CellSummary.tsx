@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { getHeightMetres } from '../../data/sightings/map/geometry';
 import type { MapCell } from '../../data/sightings/map/mapCells';
@@ -10,6 +10,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { TickThumbnail } from '../TickThumbnail';
+import { PANEL_PADDING } from './MapPanel';
 
 interface CellSummaryProps {
   cell: MapCell;
@@ -65,17 +66,23 @@ export function CellSummary({
         />
       </View>
       {isLargeText && details}
-      <View style={styles.genera}>
+      {/* One line, so that the panel does not grow over the selected cell. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scroller}
+        contentContainerStyle={styles.genera}
+      >
         {cell.genera.map((genus) => (
           <View key={genus} style={[styles.genus, { backgroundColor: colors.background }]}>
             <TickThumbnail genus={genus} size={36} />
-            <Text isItalic variant="callout" style={styles.genusName}>
+            <Text isItalic variant="callout">
               {genus}
             </Text>
           </View>
         ))}
         {cell.genera.length === 0 && <Text variant="callout">{t('area.noGenus')}</Text>}
-      </View>
+      </ScrollView>
     </View>
   );
 }
@@ -84,14 +91,13 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   texts: { flex: 1 },
-  genera: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  scroller: { marginHorizontal: -PANEL_PADDING },
+  genera: { gap: spacing.sm, paddingHorizontal: PANEL_PADDING },
   genus: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
     paddingRight: spacing.md,
     borderRadius: radius.small,
   },
-  genusName: { flexShrink: 1 },
 });

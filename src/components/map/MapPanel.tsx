@@ -3,6 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/ThemeContext';
 import { MAX_CONTENT_WIDTH, radius, spacing } from '../../data/theme/layout';
 
+export const PANEL_PADDING = spacing.lg + 2;
+
 interface MapPanelProps {
   /** Stays in place while `children` scroll. */
   action: ReactNode;
@@ -34,6 +36,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     boxShadow: '0px -2px 14px rgba(15, 22, 18, 0.12)',
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg + 2 },
+  content: { gap: spacing.md, paddingHorizontal: PANEL_PADDING },
   action: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

@@ -42,6 +42,8 @@ export interface ResolvedTextStyle {
 }
 
 const MIN_HEADING_SCALE = 0.7;
+/** Japanese and Korean characters fill their square, so a heading looks larger at the same size. */
+const SYSTEM_HEADING_SCALE = 0.86;
 
 /** Each weight is its own font family, because Android cannot select a bundled font by weight. */
 export function getTextStyle(
@@ -49,16 +51,15 @@ export function getTextStyle(
   { language, fontScale, isItalic = false, fit }: TextStyleOptions,
 ): ResolvedTextStyle {
   const { font, size, lineHeight, maxScale } = textVariants[variant];
+  // Italic text is always a Latin name.
+  const usesSystemFont = !isItalic && systemFontLanguages.includes(language);
   let scale = Math.min(fontScale, maxScale);
+  if (usesSystemFont && font === 'heading') scale *= SYSTEM_HEADING_SCALE;
   if (fit && (font !== 'regular' || isItalic)) {
     const fittingScale = fit.width / (size * estimateLongestWordWidth(fit.text));
     scale = Math.min(scale, Math.max(fittingScale, font === 'heading' ? MIN_HEADING_SCALE : 1));
   }
   const metrics = { fontSize: size * scale, lineHeight: lineHeight * scale };
-  // Italic text is always a Latin name.
-  if (isItalic) return { ...metrics, fontFamily: fontFamilies[font].italic };
-  if (systemFontLanguages.includes(language)) {
-    return { ...metrics, fontWeight: font === 'regular' ? '400' : '700' };
-  }
-  return { ...metrics, fontFamily: fontFamilies[font].upright };
+  if (usesSystemFont) return { ...metrics, fontWeight: font === 'regular' ? '400' : '700' };
+  return { ...metrics, fontFamily: fontFamilies[font][isItalic ? 'italic' : 'upright'] };
 }
