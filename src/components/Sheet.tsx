@@ -76,7 +76,10 @@ export function Sheet({
         behavior="padding"
         onAccessibilityEscape={onClose}
         keyboardVerticalOffset={insets.top + spacing.xl}
-        style={[styles.sheet, { backgroundColor: colors.background }]}
+        style={[
+          styles.sheet,
+          { backgroundColor: colors.background, boxShadow: `0px 0px 0px 1px ${colors.border}` },
+        ]}
       >
         <View style={styles.header}>
           <Text

@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from '../../context/ThemeContext';
 import type { PositionResult } from '../../data/device/requestPosition';
 import { snapToCell, type Coordinates } from '../../data/sightings/contract/grid';
 import { createCamera, formatCoordinates, type MapCamera } from '../../data/sightings/map/geometry';
@@ -36,6 +37,7 @@ export function ReportAreaStep({
   fallbackCamera,
 }: ReportAreaStepProps): ReactElement {
   const { t } = useTranslation('map');
+  const { isLargeText } = useTheme();
   const { cell, setCell } = draft;
   const mapHeight = Math.max(220, useWindowDimensions().height * 0.38);
   const map = useMapController(cell ? createCamera(cell.centre, PREVIEW_ZOOM) : fallbackCamera);
@@ -82,7 +84,7 @@ export function ReportAreaStep({
           }))}
           onAccessibilityAction={({ nativeEvent }) => moveCell(nativeEvent.actionName)}
         />
-        {placeName ? (
+        {placeName && !isLargeText ? (
           <View style={styles.placeName}>
             <Badge icon="map-marker" label={placeName} />
           </View>
