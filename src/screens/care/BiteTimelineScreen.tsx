@@ -49,8 +49,7 @@ function Timeline({ bite, navigation }: { bite: Bite; navigation: AppNavigation 
       }
     >
       <Text variant="calloutStrong" color="textSecondary" align="center">
-        {' '}
-        {biteTitle}{' '}
+        {biteTitle}
       </Text>
       <SpreadingPrompt bite={bite} showsConfirmation />
       <PhotoComparison photos={filterPhotoEntries(entries)} />

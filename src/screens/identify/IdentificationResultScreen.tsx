@@ -70,7 +70,7 @@ export function IdentificationResultScreen({
                 title={t('result.removalTitle')}
                 subtitle={t('guide:home.foundTickHint')}
                 onPress={() => navigation.navigate('RemovalGuide')}
-              />{' '}
+              />
             </View>
             {downweightedGenera.length > 0 && (
               <Footnote

@@ -40,7 +40,6 @@ export function SubjectField({ subject, onChange }: SubjectFieldProps): ReactEle
       )}
       {suggestions.length > 0 && (
         <ChipGroup>
-          {' '}
           {suggestions.map((suggestion) => (
             <Chip
               key={suggestion.name}
@@ -48,7 +47,7 @@ export function SubjectField({ subject, onChange }: SubjectFieldProps): ReactEle
               isSelected={suggestion.name === subject.name}
               onPress={() => onChange(suggestion)}
             />
-          ))}{' '}
+          ))}
         </ChipGroup>
       )}
     </>
