@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Bite } from '../../data/bites/bite';
 import type { IdentifiedTick } from '../../data/bites/bitesSlice';
 import { attachIdentifiedTick } from '../../data/bites/biteThunks';
+import { useBiteDate } from '../../hooks/bites/useBiteDate';
 import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch } from '../../hooks/useStore';
 import { SUBJECT_ICONS } from '../bites/subjectIcons';
 import { Button } from '../Button';
@@ -23,7 +23,7 @@ interface AttachRowProps {
 
 function AttachRow({ bite, tick, onPress }: AttachRowProps): ReactElement {
   const { t } = useTranslation('identify');
-  const date = useFormatters().formatDateTime(bite.occurredAt);
+  const date = useBiteDate(bite);
   const { genus } = bite;
   const isGenusReplaced = genus && tick.genus && genus !== tick.genus;
   return (

@@ -30,7 +30,7 @@ export function CameraStatus({ status, problem }: CameraStatusProps): ReactEleme
       >
         {title}
       </Text>
-      <Text variant="callout" color="textSecondary" align="center">
+      <Text variant="callout" color="textSecondary" align="center" maxScale={1.5}>
         {message}
       </Text>
     </ScrollView>

@@ -28,7 +28,7 @@ export function KeyMatchList({ matches, renderAction }: KeyMatchListProps): Reac
   return (
     <>
       <SectionHeading title={title} />
-      <Notice tone="neutral" message={t('result.mayBeWrong')} />
+      <Footnote icon="information-outline" text={t('result.mayBeWrong')} />
       {!matches.isExact && <Notice tone="warning" message={t('key.noExactMatch')} />}
       {genera.map((genus) => (
         <Fragment key={genus}>

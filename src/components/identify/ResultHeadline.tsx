@@ -8,13 +8,19 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Text } from '../Text';
 import { TickThumbnail } from '../TickThumbnail';
 
+const THUMBNAIL_SIZE = 72;
+/** Fits "Haemaphysalis" at its full size. */
+const MIN_TEXT_WIDTH = 260;
+
 export function ResultHeadline({
   identification,
 }: {
   identification: Identification;
 }): ReactElement {
   const { t } = useTranslation(['identify', 'species']);
-  const { isLargeText } = useTheme();
+  const { contentWidth, isLargeText } = useTheme();
+  const fitsThumbnail =
+    !isLargeText && contentWidth >= MIN_TEXT_WIDTH + spacing.sm + THUMBNAIL_SIZE;
   const { outcome } = identification;
   const { genus } = identification.rankedGenera[0]!;
   const titles = { genus, uncertain: t('result.uncertain'), not_a_tick: t('result.notATick') };
@@ -43,12 +49,12 @@ export function ResultHeadline({
           {isGenus ? t(`species:genera.${genus}.summary`) : t('result.notATickAdvice')}
         </Text>
       </View>
-      {isGenus && !isLargeText && <TickThumbnail genus={genus} size={72} />}
+      {isGenus && fitsThumbnail && <TickThumbnail genus={genus} size={THUMBNAIL_SIZE} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  texts: { flexGrow: 1, flexBasis: 260, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  texts: { flex: 1 },
 });

@@ -4,10 +4,15 @@ import { selectToday } from '../../data/device/deviceSlice';
 import { useFormatters } from '../useFormatters';
 import { useAppSelector } from '../useStore';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Returns the bite's own local date, with the year unless it is the current one. */
 export function useBiteDate(bite: Bite): string {
   const { formatDate } = useFormatters();
   const currentYear = useAppSelector(selectToday).slice(0, 4);
   const date = getCalendarDate(bite.occurredAt);
-  return formatDate(date, date.startsWith(currentYear) ? 'dayMonth' : 'full');
+  return formatDate(date, date.startsWith(currentYear) ? 'dayMonth' : 'full').replaceAll(
+    ' ',
+    NO_BREAK_SPACE,
+  );
 }

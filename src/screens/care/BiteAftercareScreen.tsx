@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BiteLoader } from '../../components/bites/BiteLoader';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ProphylaxisPrompt } from '../../components/care/ProphylaxisPrompt';
 import { Footnote } from '../../components/Footnote';
 import { Aftercare } from '../../components/guide/Aftercare';
@@ -51,19 +50,22 @@ function SavedHeading({ bite }: { bite: Bite }): ReactElement {
 
 function NextSteps({ bite, navigation }: AftercareProps): ReactElement {
   const { t } = useTranslation(['care', 'common']);
+  const { isLargeText } = useTheme();
   return (
-    <ButtonRow>
+    <View style={[styles.nextSteps, !isLargeText && styles.row]}>
       <Button
         variant="tonal"
         icon="plus"
         label={t('aftercare.addAnother')}
         onPress={() => navigation.replace('BiteEditor', { copyFromBiteId: bite.id })}
+        style={styles.addButton}
       />
       <Button
         label={t('common:actions.done')}
         onPress={() => navigation.replace('BiteDetail', { biteId: bite.id })}
+        style={styles.doneButton}
       />
-    </ButtonRow>
+    </View>
   );
 }
 
@@ -118,4 +120,8 @@ export function BiteAftercareScreen({
 const styles = StyleSheet.create({
   saved: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.xs },
   savedTexts: { flex: 1 },
+  nextSteps: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  addButton: { flexGrow: 1, flexShrink: 1 },
+  doneButton: { minWidth: '32%' },
 });

@@ -15,6 +15,9 @@ import type { BiteSummary, SummaryEntry, SummaryFact } from '../../data/summary/
 import type { ColorName } from '../../data/theme/colors';
 import { spacing } from '../../data/theme/layout';
 
+/** Below this, a long symptom name needs the whole width of its column. */
+const MIN_WIDTH_WITH_ICONS = 320;
+
 const UNANSWERED = { icon: 'help-circle-outline', color: 'textSecondary' } as const;
 const ANSWER_STYLES: Record<DayStatus, { icon: IconName; color: ColorName }> = {
   symptoms: { icon: 'alert-circle', color: 'danger' },
@@ -60,7 +63,7 @@ function SummaryFactRow({ label, value, remark, isLatinName }: SummaryFact): Rea
 }
 
 function PeriodRow({ dates, days, answer, status }: BiteSummary['periods'][number]): ReactElement {
-  const { isLargeText } = useTheme();
+  const { contentWidth, isLargeText } = useTheme();
   const { icon, color } = ANSWER_STYLES[status];
   const label = (
     <>
@@ -71,10 +74,13 @@ function PeriodRow({ dates, days, answer, status }: BiteSummary['periods'][numbe
   return (
     <TableRow label={label}>
       <View style={styles.answer}>
-        {!isLargeText && <Icon name={icon} size={20} color={color} />}
+        {!isLargeText && contentWidth >= MIN_WIDTH_WITH_ICONS && (
+          <Icon name={icon} size={20} color={color} />
+        )}
         <Text
           variant={status === 'symptoms' ? 'calloutStrong' : 'callout'}
           color={color}
+
           style={styles.answerText}
         >
           {answer}

@@ -8,9 +8,9 @@ import { Mouthparts } from './Mouthparts';
 import { ORNAMENT_COLOR, Shield } from './Shield';
 
 /** The length of an unfed body, without mouthparts, in drawing units. */
-export const BODY_LENGTH = 64;
+const BODY_LENGTH = 64;
 /** The y coordinate of the front edge of the body. It does not move as the tick swells. */
-export const BODY_FRONT_Y = -27;
+const BODY_FRONT_Y = -27;
 /** A square that holds an unfed tick with its legs. */
 export const TICK_VIEW_BOX = '-64 -69 128 128';
 export const FED_COLOR = '#8E8C7C';

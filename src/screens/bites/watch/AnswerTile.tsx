@@ -10,6 +10,7 @@ import { estimateLongestWordWidth } from '../../../data/theme/textWidth';
 import { tones } from '../../../data/theme/tones';
 
 const ICON_SIZE = 22;
+const ICON_WIDTH = ICON_SIZE + spacing.sm;
 const BORDER_WIDTH = 1.5;
 const INSET = 2 * (spacing.md + BORDER_WIDTH);
 const LABEL_FONT_SIZE = 15;
@@ -17,17 +18,18 @@ const LABEL_FONT_SIZE = 15;
 /** `inline` and `stacked` tiles take half of a row, with the icon beside or above the label. */
 type TileLayout = 'inline' | 'stacked' | 'fullWidth';
 
+/** Returns the width of the longest word at the default text size. It ignores soft hyphens. */
+function estimateWordWidth(text: string): number {
+  return estimateLongestWordWidth(text.replaceAll('\u00AD', '')) * LABEL_FONT_SIZE;
+}
+
 /** Returns the most compact layout in which no word of `labels` has to break. */
 export function useTileLayout(labels: string[]): TileLayout {
   const { contentWidth, fontScale, isLargeText } = useTheme();
   const innerWidth = (contentWidth - spacing.sm) / 2 - INSET;
-  // A soft hyphen is not counted as a break: a whole word reads faster.
-  const wordWidth =
-    estimateLongestWordWidth(labels.join(' ').replaceAll('\u00AD', '')) *
-    LABEL_FONT_SIZE *
-    fontScale;
+  const wordWidth = estimateWordWidth(labels.join(' ')) * fontScale;
   if (isLargeText || wordWidth > innerWidth) return 'fullWidth';
-  return wordWidth > innerWidth - ICON_SIZE - spacing.sm ? 'stacked' : 'inline';
+  return wordWidth > innerWidth - ICON_WIDTH ? 'stacked' : 'inline';
 }
 
 interface AnswerTileProps {
@@ -48,7 +50,8 @@ export function AnswerTile({
   isSelected,
   onPress,
 }: AnswerTileProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, contentWidth } = useTheme();
+  const maxScale = (contentWidth - INSET - ICON_WIDTH) / estimateWordWidth(label);
   const { foreground, background } = tones[selectedTone];
   const surface = isSelected
     ? { backgroundColor: colors[background], borderColor: colors[foreground] }
@@ -68,7 +71,12 @@ export function AnswerTile({
       ) : (
         <Icon name={icon} size={ICON_SIZE} />
       )}
-      <Text variant="callout" color={isSelected ? foreground : 'text'} style={styles.label}>
+      <Text
+        variant="callout"
+        color={isSelected ? foreground : 'text'}
+        maxScale={maxScale}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>
