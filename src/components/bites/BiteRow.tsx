@@ -8,7 +8,7 @@ import { getSeekCareTitle, needsCare } from '../../data/bites/seekCare';
 import { getWatchDay, getWatchStatus, isCheckDue, WATCH_DAY_COUNT } from '../../data/bites/watch';
 import type { CalendarDate } from '../../data/dates/calendarDate';
 import { selectToday } from '../../data/device/deviceSlice';
-import { spacing } from '../../data/theme/layout';
+import { NARROW_CONTENT_WIDTH, spacing } from '../../data/theme/layout';
 import { useBiteDate } from '../../hooks/bites/useBiteDate';
 import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import { useAppSelector } from '../../hooks/useStore';
@@ -41,7 +41,7 @@ interface BiteRowProps {
 /** A row for a flush card. A running watch shows its day and what it needs. */
 export function BiteRow({ bite, onPress }: BiteRowProps): ReactElement {
   const { t } = useTranslation('bites');
-  const { isLargeText } = useTheme();
+  const { contentWidth, isLargeText } = useTheme();
   const today = useAppSelector(selectToday);
   const title = useBiteTitle(bite);
   const date = useBiteDate(bite);
@@ -76,7 +76,7 @@ export function BiteRow({ bite, onPress }: BiteRowProps): ReactElement {
           </Text>
           <Badge {...badge} />
         </View>
-        <Icon name="chevron-right" color="outline" />
+        {contentWidth >= NARROW_CONTENT_WIDTH && <Icon name="chevron-right" color="outline" />}
       </Touchable>
       {/* Outside the control, whose label would otherwise have to repeat the ring's number. */}
       {!isLargeText && (

@@ -6,5 +6,5 @@ import { useFormatters } from '../useFormatters';
 export function useEntryHeading(): (entry: Pick<TimelineEntry, 'date' | 'day'>) => string {
   const { t } = useTranslation('care');
   const { formatDate } = useFormatters();
-  return ({ date, day }) => t('dateWithDay', { date: formatDate(date), day });
+  return ({ date, day }) => t('dateWithDay', { date: formatDate(date, 'short'), day });
 }

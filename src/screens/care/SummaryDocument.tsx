@@ -13,10 +13,7 @@ import { useTheme } from '../../context/ThemeContext';
 import type { DayStatus } from '../../data/bites/watch';
 import type { BiteSummary, SummaryEntry, SummaryFact } from '../../data/summary/biteSummary';
 import type { ColorName } from '../../data/theme/colors';
-import { spacing } from '../../data/theme/layout';
-
-/** Below this, a long symptom name needs the whole width of its column. */
-const MIN_WIDTH_WITH_ICONS = 320;
+import { NARROW_CONTENT_WIDTH, spacing } from '../../data/theme/layout';
 
 const UNANSWERED = { icon: 'help-circle-outline', color: 'textSecondary' } as const;
 const ANSWER_STYLES: Record<DayStatus, { icon: IconName; color: ColorName }> = {
@@ -74,7 +71,7 @@ function PeriodRow({ dates, days, answer, status }: BiteSummary['periods'][numbe
   return (
     <TableRow label={label}>
       <View style={styles.answer}>
-        {!isLargeText && contentWidth >= MIN_WIDTH_WITH_ICONS && (
+        {!isLargeText && contentWidth >= NARROW_CONTENT_WIDTH && (
           <Icon name={icon} size={20} color={color} />
         )}
         <Text
