@@ -41,18 +41,19 @@ export function ListRow({
   isSelected = false,
 }: ListRowProps): ReactElement {
   const { isLargeText, contentWidth } = useTheme();
+  const textWidth = contentWidth - 2 * spacing.lg - (onPress ? TRAILING_WIDTH : 0);
   const content = (
     <>
       {!isLargeText && leading}
       <View style={styles.texts}>
         <Text
           variant={role === 'radio' && !isSelected ? 'body' : 'bodyStrong'}
-          availableWidth={contentWidth - 2 * spacing.lg - (onPress ? TRAILING_WIDTH : 0)}
+          availableWidth={textWidth}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="callout" color="textSecondary">
+          <Text variant="callout" color="textSecondary" availableWidth={textWidth}>
             {subtitle}
           </Text>
         ) : null}

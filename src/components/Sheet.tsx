@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from '../data/theme/layout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -98,14 +99,16 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <ScrollView
-          key={contentKey}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-          {isLargeText && footer}
-        </ScrollView>
+        <Deferred>
+          <ScrollView
+            key={contentKey}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+            {isLargeText && footer}
+          </ScrollView>
+        </Deferred>
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
           {!isLargeText && footer}
         </View>

@@ -3,7 +3,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { useTheme } from '../context/ThemeContext';
 import type { ColorName } from '../data/theme/colors';
 import { spacing } from '../data/theme/layout';
-import { getTextStyle, type TextVariant } from '../data/theme/typography';
+import { getTextStyle, isRunningText, type TextVariant } from '../data/theme/typography';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -13,7 +13,10 @@ export interface TextProps extends NativeTextProps {
   isItalic?: boolean;
   /** Limits the system's text size, for text inside a fixed shape. */
   maxScale?: number;
-  /** The width that the longest word must fit. By default, that of a card's content. */
+  /**
+   * The text shrinks until its longest word fits this width. Without it, headings, labels and Latin
+   * names fit a card's content, and running text keeps its size.
+   */
   availableWidth?: number;
 }
 
@@ -30,7 +33,8 @@ export function Text({
   const { colors, language, fontScale, contentWidth } = useTheme();
   const text = textProps.children;
   const width = availableWidth ?? contentWidth - 2 * spacing.lg;
-  const fit = typeof text === 'string' ? { text, width } : undefined;
+  const shouldFit = availableWidth !== undefined || isItalic || !isRunningText(variant);
+  const fit = shouldFit && typeof text === 'string' ? { text, width } : undefined;
   const options = { language, isItalic, fit, fontScale: Math.min(fontScale, maxScale) };
   return (
     <NativeText
@@ -38,7 +42,11 @@ export function Text({
       allowFontScaling={false}
       android_hyphenationFrequency="normal"
       lineBreakStrategyIOS="hangul-word"
-      style={[getTextStyle(variant, options), { color: colors[color], textAlign: align }, style]}
+      style={[
+        getTextStyle(variant, options),
+        { color: colors[color], textAlign: align, minWidth: 0 },
+        style,
+      ]}
       {...textProps}
     />
   );

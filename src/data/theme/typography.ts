@@ -30,7 +30,7 @@ export interface TextStyleOptions {
   language: Language;
   fontScale: number;
   isItalic?: boolean;
-  /** Reduces the size of a heading, label or Latin name until each word of `text` fits `width`. */
+  /** Reduces the size until each word of `text` fits `width`. */
   fit?: { text: string; width: number };
 }
 
@@ -45,6 +45,10 @@ const MIN_HEADING_SCALE = 0.7;
 /** Japanese and Korean characters fill their square, so a heading looks larger at the same size. */
 const SYSTEM_HEADING_SCALE = 0.86;
 
+export function isRunningText(variant: TextVariant): boolean {
+  return textVariants[variant].font === 'regular';
+}
+
 /** Each weight is its own font family, because Android cannot select a bundled font by weight. */
 export function getTextStyle(
   variant: TextVariant,
@@ -55,7 +59,7 @@ export function getTextStyle(
   const usesSystemFont = !isItalic && systemFontLanguages.includes(language);
   let scale = Math.min(fontScale, maxScale);
   if (usesSystemFont && font === 'heading') scale *= SYSTEM_HEADING_SCALE;
-  if (fit && (font !== 'regular' || isItalic)) {
+  if (fit) {
     const fittingScale = fit.width / (size * estimateLongestWordWidth(fit.text));
     scale = Math.min(scale, Math.max(fittingScale, font === 'heading' ? MIN_HEADING_SCALE : 1));
   }

@@ -63,12 +63,11 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
         <LocationNotice onOpenRegionPicker={openRegionPicker} />
         {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
         {!isFirstAidOnTop && removalCard}
-        <SpeciesCarousel
-          key={region.id}
-          region={region}
-          onOpen={(speciesId) => navigation.navigate('SpeciesDetail', { speciesId })}
-        />
-        <Deferred>
+        <Deferred key={region.id}>
+          <SpeciesCarousel
+            region={region}
+            onOpen={(speciesId) => navigation.navigate('SpeciesDetail', { speciesId })}
+          />
           <RegionDiseases
             region={region}
             onOpen={(diseaseId) => navigation.navigate('DiseaseDetail', { diseaseId })}

@@ -37,17 +37,18 @@ function ExitButton(): ReactElement {
 interface GateLayoutProps {
   /** A HeroIconButton, at the trailing edge of the toolbar. */
   action?: ReactNode;
+  isHeroFlexible?: boolean;
   children: ReactNode;
 }
 
 /** The frame of the welcome screen and the paywall: the app's name, and a sheet of content. */
-export function GateLayout({ action, children }: GateLayoutProps): ReactElement {
+export function GateLayout({ action, isHeroFlexible, children }: GateLayoutProps): ReactElement {
   const { t } = useTranslation('paywall');
   const { colors } = useTheme();
   const headlineWidth = useHeadlineWidth();
   return (
     <HeroScreen
-      isHeroFlexible
+      isHeroFlexible={isHeroFlexible}
       heroHeight={HERO_HEIGHT}
       toolbar={
         <>

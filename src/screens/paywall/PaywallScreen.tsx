@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { Deferred } from '../../components/Deferred';
 import { HeroIconButton } from '../../components/HeroButton';
 import type { StoreTransaction } from '../../hooks/premium/useStoreTransaction';
 import type { AppNavigation } from '../../Navigation/routes';
@@ -25,33 +26,35 @@ export function PaywallScreen({ transaction }: { transaction: StoreTransaction }
         />
       }
     >
-      <RunningWatches />
-      <BenefitList />
-      <PurchaseSection transaction={transaction} />
-      <View style={styles.links}>
-        <Button
-          isCompact
-          variant="plain"
-          label={t('restore')}
-          isLoading={transaction.status === 'restoring'}
-          onPress={transaction.startRestore}
-        />
-        <View style={styles.legalLinks}>
+      <Deferred>
+        <RunningWatches />
+        <BenefitList />
+        <PurchaseSection transaction={transaction} />
+        <View style={styles.links}>
           <Button
             isCompact
             variant="plain"
-            label={t('termsLink')}
-            onPress={() => navigation.navigate('Terms')}
+            label={t('restore')}
+            isLoading={transaction.status === 'restoring'}
+            onPress={transaction.startRestore}
           />
-          <Button
-            isCompact
-            variant="plain"
-            label={t('privacyLink')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
+          <View style={styles.legalLinks}>
+            <Button
+              isCompact
+              variant="plain"
+              label={t('termsLink')}
+              onPress={() => navigation.navigate('Terms')}
+            />
+            <Button
+              isCompact
+              variant="plain"
+              label={t('privacyLink')}
+              onPress={() => navigation.navigate('Privacy')}
+            />
+          </View>
         </View>
-      </View>
-      <FirstAidLinks />
+        <FirstAidLinks />
+      </Deferred>
     </GateLayout>
   );
 }

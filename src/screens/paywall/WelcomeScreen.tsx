@@ -14,7 +14,7 @@ export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation('paywall');
   const dispatch = useAppDispatch();
   return (
-    <GateLayout>
+    <GateLayout isHeroFlexible>
       <View style={styles.introduction}>
         <Text role="heading" variant="heading">
           {t('welcome.title')}
