@@ -7,6 +7,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The pill's padding and icons, and the icon button beside it. */
+const RESERVED_WIDTH = 132;
+
 interface HeroIconButtonProps {
   icon: IconName;
   label: string;
@@ -27,11 +30,18 @@ export function HeroButton({
   trailingIcon,
   onPress,
 }: HeroButtonProps): ReactElement {
-  const backgroundColor = useTheme().colors.heroControl;
+  const { colors, contentWidth } = useTheme();
+  const backgroundColor = colors.heroControl;
   return (
     <Touchable label={spokenLabel} onPress={onPress} style={[styles.button, { backgroundColor }]}>
       <Icon name={icon} size={19} color="onHero" />
-      <Text variant="calloutStrong" color="onHero" maxScale={1.3} style={styles.label}>
+      <Text
+        variant="calloutStrong"
+        color="onHero"
+        maxScale={1.3}
+        availableWidth={contentWidth - RESERVED_WIDTH}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={20} color="onHero" />}
