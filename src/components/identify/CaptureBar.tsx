@@ -12,24 +12,23 @@ const SHUTTER_SIZE = 76;
 
 interface SideActionProps {
   icon: IconName;
-  shortLabel: string;
   label: string;
   isDisabled: boolean;
   onPress(): void;
 }
 
-function SideAction({
-  icon,
-  shortLabel,
-  label,
-  isDisabled,
-  onPress,
-}: SideActionProps): ReactElement {
+function SideAction({ icon, label, isDisabled, onPress }: SideActionProps): ReactElement {
   return (
     <Touchable label={label} disabled={isDisabled} onPress={onPress} style={styles.sideAction}>
       <IconCircle name={icon} size={44} tone={isDisabled ? 'neutral' : 'primary'} />
-      <Text variant="caption" color="textSecondary" align="center" maxScale={1.2}>
-        {shortLabel}
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        maxScale={1.2}
+        style={styles.sideLabel}
+      >
+        {label}
       </Text>
     </Touchable>
   );
@@ -59,7 +58,6 @@ export function CaptureBar({
     <View style={styles.bar}>
       <SideAction
         icon="image-outline"
-        shortLabel={t('camera.photosShortLabel')}
         label={t('actions.choosePhoto')}
         isDisabled={isModelLoading || isAnalysing}
         onPress={onChoosePhoto}
@@ -81,7 +79,6 @@ export function CaptureBar({
       </Touchable>
       <SideAction
         icon="book-open-page-variant-outline"
-        shortLabel={t('camera.compareShortLabel')}
         label={t('actions.compare')}
         isDisabled={isAnalysing}
         onPress={onCompare}
@@ -91,8 +88,15 @@ export function CaptureBar({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', paddingBottom: spacing.lg },
-  sideAction: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  bar: { flexDirection: 'row', paddingBottom: spacing.md },
+  sideAction: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+  },
+  sideLabel: { maxWidth: 120 },
   shutterRing: {
     width: SHUTTER_SIZE,
     height: SHUTTER_SIZE,
