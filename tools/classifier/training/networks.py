@@ -14,7 +14,7 @@ FEATURE_COUNT = 1280
 BACKBONE_STRIDE = 32
 DROP_PATH_RATE = 0.1
 FROZEN_BLOCK_COUNT = 3
-"""The first blocks keep their ImageNet weights, which halves the cost of a training step."""
+"""The first blocks keep their ImageNet weights, which makes a training step cheaper."""
 
 
 class Backbone(nn.Module):
