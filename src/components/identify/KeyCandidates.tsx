@@ -5,6 +5,7 @@ import { useTheme } from '../../context/ThemeContext';
 import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
 import { radius, spacing } from '../../data/theme/layout';
+import { Deferred } from '../Deferred';
 import { IconCircle } from '../IconCircle';
 import { TickThumbnail } from '../TickThumbnail';
 import { Touchable } from '../Touchable';
@@ -52,8 +53,16 @@ export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactEleme
         style={[styles.grid, isPhotoBeside && { width: contentWidth - photoSide - GAP }]}
       >
         {GENERA.map((genus) => (
-          <View key={genus} style={!genera.includes(genus) && styles.excluded}>
-            <TickThumbnail genus={genus} size={tileSide} />
+          <View
+            key={genus}
+            style={[
+              { width: tileSide, height: tileSide },
+              !genera.includes(genus) && styles.excluded,
+            ]}
+          >
+            <Deferred>
+              <TickThumbnail genus={genus} size={tileSide} />
+            </Deferred>
           </View>
         ))}
       </View>

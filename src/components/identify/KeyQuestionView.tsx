@@ -6,10 +6,13 @@ import { KEY_QUESTIONS, type KeyAnswer, type KeyQuestion } from '../../data/iden
 import { CARD_SHADOW, radius, spacing } from '../../data/theme/layout';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Button } from '../Button';
+import { Deferred } from '../Deferred';
 import { Icon } from '../Icon';
 import { KeyIllustration } from '../illustrations/KeyIllustration';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const PICTURE_SIZE = 80;
 
 interface KeyQuestionViewProps {
   question: KeyQuestion;
@@ -42,7 +45,11 @@ export function KeyQuestionView({ question, onAnswer }: KeyQuestionViewProps): R
           onPress={() => onAnswer(feature)}
           style={[styles.option, !isLargeText && styles.row, { backgroundColor: colors.surface }]}
         >
-          <KeyIllustration feature={feature} size={80} />
+          <View style={styles.picture}>
+            <Deferred>
+              <KeyIllustration feature={feature} size={PICTURE_SIZE} />
+            </Deferred>
+          </View>
           <Text
             variant="bodyStrong"
             align={isLargeText ? 'center' : undefined}
@@ -69,5 +76,6 @@ const styles = StyleSheet.create({
     boxShadow: CARD_SHADOW,
   },
   row: { flexDirection: 'row' },
+  picture: { width: PICTURE_SIZE, height: PICTURE_SIZE },
   label: { flex: 1 },
 });

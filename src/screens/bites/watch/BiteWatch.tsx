@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
@@ -26,10 +26,8 @@ import { useNextDueBite } from '../../../hooks/bites/useNextDueBite';
 import { useSeekCareScroll } from '../../../hooks/bites/useSeekCareScroll';
 import { useAppSelector } from '../../../hooks/useStore';
 import type { AppNavigation } from '../../../Navigation/routes';
-import { BiteFacts } from './BiteFacts';
-import { AdviceLinks, ObservationLinks, RecordLinks } from './BiteLinks';
+import { BiteReference } from './BiteReference';
 import { CheckFooter, needsCheckFooter } from './CheckFooter';
-import { CloseWatchButton } from './CloseWatchButton';
 import { EndedWatchCard } from './EndedWatchCard';
 import { SeekCareCard } from './SeekCareCard';
 import { SymptomChecklist } from './SymptomChecklist';
@@ -60,6 +58,7 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
   const { submitAnswer, hasFailed } = useCheckAnswer(bite.id, date);
   const { kind, name } = bite.subject;
   const biteId = bite.id;
+  const deferredBite = useDeferredValue(bite);
 
   // The card leads the screen only if it was there from the start. One that an answer brings up
   // follows the tiles, so that they stay under the finger.
@@ -123,13 +122,8 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
       ) : (
         <EndedWatchCard bite={bite} />
       )}
-      <ObservationLinks bite={bite} />
+      <BiteReference bite={deferredBite} status={status} />
       <Deferred>
-        <AdviceLinks bite={bite} />
-        <SectionHeading title={t('facts.title')} />
-        <BiteFacts bite={bite} />
-        <RecordLinks bite={bite} isActive={isActive} />
-        {status !== 'completed' && <CloseWatchButton bite={bite} />}
         <Button
           variant="dangerPlain"
           icon="trash-can-outline"
