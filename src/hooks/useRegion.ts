@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Region } from '../data/content/contentPack';
 import { selectRegionId } from '../data/regions/regionSelectors';
 import { useContentPack } from './useContentPack';
@@ -7,6 +7,7 @@ import { useAppSelector } from './useStore';
 /** Returns the region that the guide shows, with its prose in the active language. */
 export function useRegion(): Region {
   const contentPack = useContentPack();
-  const regionId = useAppSelector(selectRegionId);
+  // A new region redraws several screens, which must not delay the tap that chose it.
+  const regionId = useDeferredValue(useAppSelector(selectRegionId));
   return useMemo(() => contentPack.getRegion(regionId), [contentPack, regionId]);
 }

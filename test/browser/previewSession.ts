@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { setTimeout } from 'node:timers/promises';
 import type { TFunction } from 'i18next';
 import {
   chromium,
@@ -28,6 +29,12 @@ export interface OpenApp {
   /** Presses the control whose label contains `name`, preferring an exact match. */
   tap(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void>;
   openTab(name: TabRootName): Promise<void>;
+}
+
+/** How long a tap holds the control down, and how long it waits afterwards. */
+interface TapTiming {
+  pressMs: number;
+  pauseMs: number;
 }
 
 export interface PreviewSession {
@@ -63,6 +70,7 @@ async function createTranslator(locale: string): Promise<TFunction> {
 async function openApp(
   browser: Browser,
   url: string,
+  { pressMs, pauseMs }: TapTiming,
   {
     scenario = 'entitled',
     locale = 'en-GB',
@@ -97,17 +105,19 @@ async function openApp(
     await matches.first().waitFor();
     // The last match is the topmost one when a sheet is open.
     const exactMatches = page.getByRole(role, { name, exact: true });
-    await ((await exactMatches.count()) > 0 ? exactMatches.last() : matches.first()).click();
+    await ((await exactMatches.count()) > 0 ? exactMatches.last() : matches.first()).click({
+      delay: pressMs,
+    });
+    await setTimeout(pauseMs);
   };
   const openTab: OpenApp['openTab'] = (name) => tap(t(`tabs.${name}`), 'tab');
   return { page, context, devtools, errors, requestUrls, t, tap, openTab };
 }
 
-/**
- * Serves the output of `npm run build:preview`, with the in-memory API, and launches Chromium.
- * `pauseMs` is a pause before each action.
- */
-export async function startPreviewSession(pauseMs = 0): Promise<PreviewSession> {
+/** Serves the output of `npm run build:preview`, with the in-memory API, and launches Chromium. */
+export async function startPreviewSession(
+  tapTiming: TapTiming = { pressMs: 0, pauseMs: 0 },
+): Promise<PreviewSession> {
   const { preview } = await import('vite');
   const server = await preview({
     configFile: 'dev/vite.config.mts',
@@ -118,11 +128,10 @@ export async function startPreviewSession(pauseMs = 0): Promise<PreviewSession> 
   const browser = await chromium.launch({
     executablePath: findChromium(),
     args: chromiumArguments,
-    slowMo: pauseMs,
   });
   return {
     url,
-    openApp: (options) => openApp(browser, url, options),
+    openApp: (options) => openApp(browser, url, tapTiming, options),
     async close() {
       await browser.close();
       await server.close();

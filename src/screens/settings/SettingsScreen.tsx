@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { version } from '../../../package.json';
 import { DisclaimerNotice } from '../../components/DisclaimerNotice';
@@ -9,51 +9,22 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
-import { selectLanguage } from '../../data/content/i18n/languageSelectors';
-import { LANGUAGE_NAMES } from '../../data/content/i18n/localeIndex';
-import { selectSettings } from '../../data/settings/settingsSlice';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useRegion } from '../../hooks/useRegion';
-import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../Navigation/routes';
+import { PreferenceRows } from './PreferenceRows';
 import { PremiumCard } from './PremiumCard';
-import { ReminderTimeSheet } from './ReminderTimeSheet';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  const { t } = useTranslation(['settings', 'guide', 'legal']);
-  const { formatHour } = useFormatters();
-  const { regionMode, reminderHour } = useAppSelector(selectSettings);
-  const language = useAppSelector(selectLanguage);
-  const region = useRegion();
-  const [isReminderSheetVisible, setIsReminderSheetVisible] = useState(false);
+  const { t } = useTranslation(['settings', 'legal']);
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <UnreadableDataNotice />
       <PremiumCard />
 
       <SectionHeading title={t('sections.preferences')} />
-      <ListGroup>
-        <ListRow
-          icon="translate"
-          title={t('language.title')}
-          subtitle={LANGUAGE_NAMES[language]}
-          onPress={() => navigation.navigate('LanguagePicker')}
-        />
-        <ListRow
-          icon="map-marker-outline"
-          title={t('guide:regionPicker.title')}
-          subtitle={
-            regionMode === 'auto' ? t('region.automatic', { region: region.name }) : region.name
-          }
-          onPress={() => navigation.navigate('RegionPicker')}
-        />
-        <ListRow
-          icon="bell-outline"
-          title={t('reminder.title')}
-          subtitle={formatHour(reminderHour)}
-          onPress={() => setIsReminderSheetVisible(true)}
-        />
-      </ListGroup>
+      <PreferenceRows
+        onOpenLanguage={() => navigation.navigate('LanguagePicker')}
+        onOpenRegion={() => navigation.navigate('RegionPicker')}
+      />
 
       <SectionHeading title={t('sections.privacy')} />
       <ListGroup>
@@ -87,11 +58,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </ListGroup>
       <Footnote isCentered text={t('version', { version })} />
-
-      <ReminderTimeSheet
-        isVisible={isReminderSheetVisible}
-        onClose={() => setIsReminderSheetVisible(false)}
-      />
     </Screen>
   );
 }
