@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -13,9 +13,19 @@ import { tabs } from './tabs';
 /** iOS has no trait for the role `tab`, so VoiceOver would not announce a control. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-type TabButtonProps = (typeof tabs)[number] & { isSelected: boolean; onPress(): void };
+type TabButtonProps = (typeof tabs)[number] & {
+  index: number;
+  isSelected: boolean;
+  onSelect(index: number): void;
+};
 
-function TabButton({ rootName, icon, isSelected, onPress }: TabButtonProps): ReactElement {
+const TabButton = memo(function TabButton({
+  rootName,
+  icon,
+  index,
+  isSelected,
+  onSelect,
+}: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const color = isSelected ? 'primary' : 'textSecondary';
@@ -25,7 +35,7 @@ function TabButton({ rootName, icon, isSelected, onPress }: TabButtonProps): Rea
       role={TAB_ROLE}
       label={label}
       aria-selected={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(index)}
       style={styles.tab}
     >
       <View style={[styles.pill, isSelected && { backgroundColor: colors.primaryContainer }]}>
@@ -37,20 +47,22 @@ function TabButton({ rootName, icon, isSelected, onPress }: TabButtonProps): Rea
       </Text>
     </Touchable>
   );
-}
+});
 
 /** Also keeps every screen clear of the home indicator. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const hasAcceptedDisclaimer = useHasAcceptedDisclaimer();
+  const selectTab = useCallback(
+    (index: number) => {
+      const route = navigation.getState().routes[index];
+      if (!route) return;
+      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+      if (index !== navigation.getState().index) navigation.navigate(route.name);
+    },
+    [navigation],
+  );
   if (!hasAcceptedDisclaimer) return <View style={{ height: insets.bottom }} />;
-
-  function selectTab(index: number): void {
-    const route = state.routes[index];
-    if (!route) return;
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    if (index !== state.index) navigation.navigate(route.name);
-  }
 
   const barStyle = {
     paddingBottom: Math.max(insets.bottom, 6),
@@ -65,7 +77,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             key={tab.rootName}
             {...tab}
             isSelected={index === state.index}
-            onPress={() => selectTab(index)}
+            index={index}
+            onSelect={selectTab}
           />
         ))}
       </View>

@@ -34,6 +34,11 @@ export const dataCredits: LicensedWork[] = [
     license: apacheLicense.license,
     text: `The tick identifier is fine-tuned from EfficientNet-Lite0 by the TensorFlow Authors.\n\n${apacheLicense.text}`,
   },
+  {
+    name: 'Tick identifier training photos',
+    license: 'Various',
+    text: 'The tick identifier was trained on photos from Wikimedia Commons contributors (Creative Commons licences and public domain), PAD-UFES-20 by Pacheco et al. (CC BY 4.0), PlantDoc (CC BY 4.0), Alexey Grigorev’s clothing dataset (CC0), Caltech 101, BugBot and other public repositories. The app contains none of the photos.',
+  },
   { name: 'Fraunces', license: 'OFL-1.1', text: readText('assets/fonts/Fraunces-OFL.txt') },
   { name: 'Inter', license: 'OFL-1.1', text: readText('assets/fonts/Inter-OFL.txt') },
   { name: 'Material Design Icons', ...apacheLicense },

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { BiteLoader } from '../../components/bites/BiteLoader';
 import { DeleteBiteSheet } from '../../components/bites/DeleteBiteSheet';
 import type { ScreenProps } from '../../Navigation/routes';
@@ -6,12 +6,12 @@ import { BiteWatch } from './watch/BiteWatch';
 
 export function BiteDetailScreen({ navigation, route }: ScreenProps<'BiteDetail'>): ReactElement {
   const { biteId } = route.params;
-
   const [isDeleting, setIsDeleting] = useState(false);
+  const openDeleteSheet = useCallback(() => setIsDeleting(true), []);
   return (
     <>
       <BiteLoader biteId={biteId}>
-        {(bite) => <BiteWatch bite={bite} onDelete={() => setIsDeleting(true)} />}
+        {(bite) => <BiteWatch bite={bite} onDelete={openDeleteSheet} />}
       </BiteLoader>
       <DeleteBiteSheet
         biteId={biteId}

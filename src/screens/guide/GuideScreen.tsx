@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Deferred } from '../../components/Deferred';
-import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import { HeroScreen } from '../../components/HeroScreen';
 import { ListRow } from '../../components/ListRow';
 import { screenStyles } from '../../components/Screen';
@@ -16,12 +15,8 @@ import type { ScreenProps } from '../../Navigation/routes';
 import { ActivityCard } from './ActivityCard';
 import { ActivityHeadline } from './ActivityHeadline';
 import { GuideToolbar } from './GuideToolbar';
-import { HealthServiceLinks } from './HealthServiceLinks';
 import { LocationNotice } from './LocationNotice';
-import { Precautions } from './Precautions';
-import { RegionDiseases } from './RegionDiseases';
-import { RiskAreas } from './RiskAreas';
-import { SpeciesCarousel } from './SpeciesCarousel';
+import { RegionNotes } from './RegionNotes';
 
 const HERO_HEIGHT = 260;
 /** In a shorter window, or with larger text, the year would push first aid below the fold. */
@@ -64,18 +59,7 @@ export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement 
         {region.activity && <ActivityCard activity={region.activity} monthIndex={monthIndex} />}
         {!isFirstAidOnTop && removalCard}
         <Deferred key={region.id}>
-          <SpeciesCarousel
-            region={region}
-            onOpen={(speciesId) => navigation.navigate('SpeciesDetail', { speciesId })}
-          />
-          <RegionDiseases
-            region={region}
-            onOpen={(diseaseId) => navigation.navigate('DiseaseDetail', { diseaseId })}
-          />
-          <WarningSignsCard onPress={() => navigation.navigate('WarningSigns')} />
-          <RiskAreas region={region} />
-          <Precautions region={region} />
-          <HealthServiceLinks region={region} />
+          <RegionNotes region={region} navigation={navigation} />
         </Deferred>
       </View>
     </HeroScreen>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
@@ -47,7 +47,7 @@ function EditButton({ onPress }: { onPress(): void }): ReactElement {
   );
 }
 
-export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
+export const BiteWatch = memo(function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
   const { t } = useTranslation('bites');
   const navigation = useNavigation<AppNavigation>();
   const title = useBiteTitle(bite);
@@ -133,4 +133,4 @@ export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
       </Deferred>
     </Screen>
   );
-}
+});
