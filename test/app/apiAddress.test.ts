@@ -1,9 +1,10 @@
 import { transformFileSync } from '@babel/core';
+import createBabelConfig from '../../babel.config';
 
 /** Babel evaluates babel.config.js once for each environment name, so it is called directly. */
 function compileAdapter(apiUrl, envName) {
   jest.replaceProperty(process, 'env', { ...process.env, BRACKEN_API_URL: apiUrl });
-  const config = require('../../babel.config')({ env: (name) => name === envName });
+  const config = createBabelConfig({ env: (name) => name === envName });
   const path = 'src/data/native/createNativeServices.ts';
   return transformFileSync(path, { ...config, configFile: false }).code;
 }
