@@ -1,12 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { version } from '../../package.json';
-import {
-  languages,
-  readNativeStrings,
-  renderNativeStringFiles,
-  usageDescriptionKeys,
-} from './nativeStrings';
+import { LANGUAGES } from '../../src/data/content/i18n/localeIndex';
+import { readNativeStrings, renderNativeStringFiles, usageDescriptionKeys } from './nativeStrings';
 
 const project = readFileSync('ios/Bracken.xcodeproj/project.pbxproj', 'utf8');
 const infoPlist = readFileSync('ios/Bracken/Info.plist', 'utf8');
@@ -27,7 +23,7 @@ test.each(Object.entries(usageDescriptionKeys))(
   },
 );
 
-test.each(languages)('the Xcode project registers the %s strings', (language) => {
+test.each(LANGUAGES)('the Xcode project registers the %s strings', (language) => {
   expect(project).toContain(`path = Bracken/${language}.lproj/InfoPlist.strings;`);
 });
 
