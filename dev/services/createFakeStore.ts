@@ -10,6 +10,8 @@ export interface FakeStoreState {
   isTrialEligible: boolean;
   isFamilyShareable: boolean;
   isReachable: boolean;
+  /** False leaves every request that needs the network pending. */
+  isResponding: boolean;
   purchaseOutcome: 'purchased' | 'pending' | 'cancelled' | 'failed';
 }
 
@@ -19,6 +21,7 @@ const newAccountState: FakeStoreState = {
   isTrialEligible: true,
   isFamilyShareable: true,
   isReachable: true,
+  isResponding: true,
   purchaseOutcome: 'purchased',
 };
 
@@ -57,7 +60,7 @@ export function createFakeStore(storage: KeyValueStorage): FakeStore {
   async function readStateOnline(): Promise<FakeStoreState> {
     const state = await readState(storage);
     if (!state.isReachable) throw new Error('The fake store has isReachable=false.');
-    return state;
+    return state.isResponding ? state : new Promise(() => {});
   }
 
   return {

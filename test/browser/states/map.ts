@@ -65,6 +65,11 @@ const reachers = {
     ),
   'map-failed': (app) =>
     openMapWithReply(app, (route) => route.fulfill({ status: 503 }), 'map:banner.failedTitle'),
+  'map-basemap-failed': async ({ page, t, openTab }) => {
+    await page.route('**/*.pmtiles', (route) => route.abort());
+    await openTab('Map');
+    await page.getByText(t('map:basemapFailed')).waitFor();
+  },
   'map-offline': async (app) => {
     await queueReport(app);
     await app.tap(app.t('actions.done'));

@@ -5,11 +5,15 @@ const expiredTrial = { scenario: 'expired-trial' };
 
 const acceptDisclaimer = ({ t, tap }) => tap(t('paywall:welcome.accept'));
 
-async function openPaywallWith(app, storeState) {
-  await app.page.evaluate(
+function setStoreState({ page }, storeState) {
+  return page.evaluate(
     ([key, value]) => localStorage.setItem(key, value),
     [`bracken/${FAKE_STORE_KEY}`, JSON.stringify(storeState)],
   );
+}
+
+async function openPaywallWith(app, storeState) {
+  await setStoreState(app, storeState);
   await acceptDisclaimer(app);
 }
 
@@ -61,6 +65,21 @@ export const screenStates = [
     name: 'paywall-unreachable',
     options: firstLaunch,
     reach: (app) => openPaywallWith(app, { isReachable: false }),
+  },
+  {
+    name: 'paywall-loading',
+    options: firstLaunch,
+    reach: (app) => openPaywallWith(app, { isResponding: false }),
+  },
+  {
+    name: 'paywall-purchasing',
+    options: firstLaunch,
+    async reach(app) {
+      await acceptDisclaimer(app);
+      await app.page.getByRole('radio').first().waitFor();
+      await setStoreState(app, { isResponding: false });
+      await app.tap(app.t('paywall:offers.trial.action'));
+    },
   },
   ...['cancelled', 'failed', 'pending'].map(createPurchaseState),
   {
