@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { selectAccess } from '../data/entitlement/entitlementSlice';
 import { useStoreTransaction } from '../hooks/premium/useStoreTransaction';
 import { useAppSelector } from '../hooks/useStore';
@@ -8,7 +8,8 @@ import { RestoredSheet } from '../screens/paywall/RestoredSheet';
 
 /** Shows the paywall in place of a premium screen. */
 export function PremiumGate({ children }: { children: ReactNode }): ReactElement {
-  const access = useAppSelector(selectAccess);
+  // A purchase replaces the screen of every open tab, which must not block input.
+  const access = useDeferredValue(useAppSelector(selectAccess));
   // The transaction outlives the paywall, which a successful restore unmounts.
   const transaction = useStoreTransaction();
   return (

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -13,7 +13,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../context/ThemeContext';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, radius, spacing } from '../data/theme/layout';
 import { useReducedMotion } from '../hooks/useReducedMotion';
-import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -33,8 +32,16 @@ export interface SheetProps {
 
 const ANIMATION_MS = 240;
 
+/** Keeps its last content while the sheet slides out. */
+const SheetContent = memo(
+  function SheetContent({ children }: Pick<SheetProps, 'isVisible' | 'children'>): ReactNode {
+    return children;
+  },
+  (_previous, next) => !next.isVisible,
+);
+
 export function Sheet({
-  isVisible,
+  isVisible: shouldBeVisible,
   title,
   onClose,
   onHidden,
@@ -48,6 +55,8 @@ export function Sheet({
   const { width, height } = useWindowDimensions();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : ANIMATION_MS;
+  // The first frame of the slide shows nothing, so the tap does not wait for the sheet to render.
+  const isVisible = useDeferredValue(shouldBeVisible, false) && shouldBeVisible;
   const [hasBeenVisible, setHasBeenVisible] = useState(isVisible);
   if (isVisible && !hasBeenVisible) setHasBeenVisible(true);
   if (!hasBeenVisible) return null;
@@ -99,7 +108,7 @@ export function Sheet({
             onPress={onClose}
           />
         </View>
-        <Deferred>
+        <SheetContent isVisible={isVisible}>
           <ScrollView
             key={contentKey}
             keyboardShouldPersistTaps="handled"
@@ -108,7 +117,7 @@ export function Sheet({
             {children}
             {isLargeText && footer}
           </ScrollView>
-        </Deferred>
+        </SheetContent>
         <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
           {!isLargeText && footer}
         </View>

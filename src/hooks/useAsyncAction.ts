@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Does nothing while an earlier call is pending, so a double tap runs the action once. */
@@ -11,23 +11,26 @@ export interface AsyncAction<Arguments extends unknown[]> {
 export function useAsyncAction<Arguments extends unknown[]>(
   action: (...values: Arguments) => Promise<unknown>,
 ): AsyncAction<Arguments> {
-  const [status, setStatus] = useState<'idle' | 'pending' | 'failed'>('idle');
+  const [isPending, setIsPending] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
   // State is too late for a second tap in the same frame.
   const isRunning = useRef(false);
 
   async function run(...values: Arguments): Promise<void> {
     if (isRunning.current) return;
     isRunning.current = true;
-    setStatus('pending');
+    setHasFailed(false);
+    // The result of a fast action interrupts this render, instead of waiting behind it.
+    startTransition(() => setIsPending(true));
     try {
       await action(...values);
-      setStatus('idle');
     } catch {
-      setStatus('failed');
+      setHasFailed(true);
     } finally {
       isRunning.current = false;
+      setIsPending(false);
     }
   }
 
-  return { run, isPending: status === 'pending', hasFailed: status === 'failed' };
+  return { run, isPending, hasFailed };
 }

@@ -14,12 +14,15 @@ export async function installFakeWebcam(page, imageName, filter = 'none') {
       const canvas = Object.assign(document.createElement('canvas'), { width: 1080, height: 1920 });
       const context = canvas.getContext('2d');
       const side = canvas.width * options.widthFraction;
+      context.filter = options.filter;
+      context.drawImage(image, 0, 0, 100, 100, 0, 0, canvas.width, canvas.height);
+      context.drawImage(image, (canvas.width - side) / 2, (canvas.height - side) / 2, side, side);
+      const firstPixel = context.getImageData(0, 0, 1, 1);
       window.webcamTracks = [];
       navigator.mediaDevices.getUserMedia = async () => {
         const stream = canvas.captureStream();
-        context.filter = options.filter;
-        context.drawImage(image, 0, 0, 100, 100, 0, 0, canvas.width, canvas.height);
-        context.drawImage(image, (canvas.width - side) / 2, (canvas.height - side) / 2, side, side);
+        // The stream emits a frame when the canvas is written to.
+        context.putImageData(firstPixel, 0, 0);
         const [track] = stream.getVideoTracks();
         track.getCapabilities = () => ({ torch: true });
         track.applyConstraints = async () => {};

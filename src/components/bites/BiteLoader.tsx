@@ -1,8 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useMemo, type ReactElement } from 'react';
 import type { Bite } from '../../data/bites/bite';
 import { selectBiteById } from '../../data/bites/biteSelectors';
+import { useDeferredWhileCovered } from '../../hooks/useDeferredWhileCovered';
 import { useAppSelector } from '../../hooks/useStore';
-import { MissingBite } from '../bites/MissingBite';
+import { MissingBite } from './MissingBite';
 
 interface BiteLoaderProps {
   biteId: string;
@@ -11,6 +12,9 @@ interface BiteLoaderProps {
 
 /** Renders a bite's screen while the bite exists. Another `biteId` resets the screen's state. */
 export function BiteLoader({ biteId, children }: BiteLoaderProps): ReactElement {
-  const bite = useAppSelector((state) => selectBiteById(state, biteId));
-  return bite ? <Fragment key={biteId}>{children(bite)}</Fragment> : <MissingBite />;
+  const bite = useDeferredWhileCovered(useAppSelector((state) => selectBiteById(state, biteId)));
+  return useMemo(
+    () => (bite ? <Fragment key={bite.id}>{children(bite)}</Fragment> : <MissingBite />),
+    [bite, children],
+  );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
@@ -10,7 +10,10 @@ interface GenusFilterProps {
   onChange(genus?: Genus): void;
 }
 
-export function GenusFilter({ genus, onChange }: GenusFilterProps): ReactElement {
+export const GenusFilter = memo(function GenusFilter({
+  genus,
+  onChange,
+}: GenusFilterProps): ReactElement {
   const { t } = useTranslation('map');
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
@@ -28,7 +31,7 @@ export function GenusFilter({ genus, onChange }: GenusFilterProps): ReactElement
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', maxWidth: '100%' },

@@ -45,17 +45,19 @@ export function useBiteForm({
     ...stagedTick,
     id: initialDraft.id,
   });
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isRefused, setIsRefused] = useState(false);
 
   useEffect(() => {
     if (stagedTick) dispatch(stagedTickChanged(null));
   }, [dispatch, stagedTick]);
 
   const save = useAsyncAction(async () => {
-    setIsSubmitted(true);
     const now = clock.getNow();
     const details = parseDraft(draft, now);
-    if (!details) return onInvalid(findDraftErrors(draft, now));
+    if (!details) {
+      setIsRefused(true);
+      return onInvalid(findDraftErrors(draft, now));
+    }
     const isPhotoUnchanged = draft.photo === initialDraft.photo;
     const photo = isPhotoUnchanged || typeof draft.photo === 'string' ? undefined : draft.photo;
     await dispatch(saveBite(details, photo));
@@ -65,7 +67,7 @@ export function useBiteForm({
   const errors = findDraftErrors(draft, clock.getNow());
   return {
     draft,
-    errors: { ...errors, location: isSubmitted ? errors.location : undefined },
+    errors: { ...errors, location: isRefused ? errors.location : undefined },
     hasChanges: hasDraftChanged(draft, initialDraft),
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     save,

@@ -9,10 +9,12 @@ import { useAppSelector } from '../useStore';
 /** Returns the bite to check next, once the check of `bite` has been answered on this screen. */
 export function useNextDueBite(bite: Bite): Bite | undefined {
   const today = useAppSelector(selectToday);
-  const dueBites = useAppSelector(selectActiveBites).filter((other) => isCheckDue(other, today));
   const isDue = isCheckDue(bite, today);
   const [wasDue, setWasDue] = useState(isDue);
   if (isDue && !wasDue) setWasDue(true);
-  if (!wasDue || isDue) return undefined;
-  return filterSiblings(bite, dueBites)[0] ?? dueBites[0];
+  return useAppSelector((state) => {
+    if (!wasDue || isDue) return undefined;
+    const dueBites = selectActiveBites(state).filter((other) => isCheckDue(other, today));
+    return filterSiblings(bite, dueBites)[0] ?? dueBites[0];
+  });
 }

@@ -27,14 +27,17 @@ export interface Analyser {
   clearProblem(): void;
 }
 
-function waitForNextFrame(): Promise<unknown> {
-  return new Promise((resolve) => requestAnimationFrame(resolve));
+/** Lets the analysing state reach the screen before pixel work blocks the thread. */
+function waitForPaint(): Promise<unknown> {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => setTimeout(() => resolve(undefined))),
+  );
 }
 
 export function useAnalyser(model: ModelState, onResult: (analysis: Analysis) => void): Analyser {
   const services = useServices();
   const { establishedGenera } = useRegion();
-  const [isPicking, setIsPicking] = useState(false);
+  const [stage, setStage] = useState<'idle' | 'picking' | 'analysing'>('idle');
   const [problem, setProblem] = useState<AnalysisProblem>();
 
   const action = useAsyncAction(async (attempt: Attempt) => {
@@ -42,26 +45,30 @@ export function useAnalyser(model: ModelState, onResult: (analysis: Analysis) =>
     setProblem(undefined);
     const options = { runModel: model.runModel, establishedGenera };
     const result = await attempt(options).catch(() => 'failed' as const);
+    setStage('idle');
     if (typeof result === 'object') onResult(result);
     else setProblem(result);
   });
 
   const pickAndAnalyse: Attempt = async (options) => {
-    setIsPicking(true);
+    setStage('picking');
     const pick = await pickPhoto(services, 'library', PICKED_PHOTO_SIDE);
-    setIsPicking(false);
     if (pick.status !== 'picked') return pick.status === 'cancelled' ? undefined : 'unreadable';
-    // The analysing state must reach the screen before decoding blocks the thread.
-    await waitForNextFrame();
+    setStage('analysing');
+    await waitForPaint();
     return analysePhoto(pick.photo, options);
   };
 
   return {
-    isPicking,
-    isAnalysing: action.isPending && !isPicking,
+    isPicking: stage === 'picking',
+    isAnalysing: stage === 'analysing',
     problem,
     analyseCapture: (captureStill) =>
-      action.run(async (options) => analyseStill(await captureStill(), options)),
+      action.run(async (options) => {
+        setStage('analysing');
+        await waitForPaint();
+        return analyseStill(await captureStill(), options);
+      }),
     analyseLibraryPhoto: () => action.run(pickAndAnalyse),
     clearProblem: () => setProblem(undefined),
   };

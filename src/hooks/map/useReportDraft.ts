@@ -39,8 +39,11 @@ export function useReportDraft(): ReportDraft {
   const dispatch = useAppDispatch();
   const services = useServices();
   const today = useAppSelector(selectToday);
-  const remainingCount = countRemainingReports(useAppSelector(selectReportQueue), today);
   const [step, setStep] = useState<ReportStep>({ name: 'details' });
+  const isLimitReached = useAppSelector(
+    (state) =>
+      step.name === 'details' && countRemainingReports(selectReportQueue(state), today) <= 0,
+  );
   const [chosenDate, setDate] = useState<CalendarDate>();
   const [genus, setGenus] = useState<Genus>();
   const [cell, setCell] = useState<GridCell>();
@@ -70,7 +73,7 @@ export function useReportDraft(): ReportDraft {
   });
 
   return {
-    step: step.name === 'details' && remainingCount <= 0 ? { name: 'limitReached' } : step,
+    step: isLimitReached ? { name: 'limitReached' } : step,
     date,
     isDateValid: isReportDateValid(date, today),
     genus,

@@ -1,32 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MissingBite } from '../../components/bites/MissingBite';
+import { BiteLoader } from '../../components/bites/BiteLoader';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
-import type { SymptomCheck } from '../../data/bites/bite';
-import { selectBiteById } from '../../data/bites/biteSelectors';
+import type { Bite, SymptomCheck } from '../../data/bites/bite';
 import { describeBite, describeSymptoms } from '../../data/bites/describeBite';
 import { getCheckStatus, listChecksOutsideWatch, listWatchDays } from '../../data/bites/watch';
 import type { CalendarDate } from '../../data/dates/calendarDate';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../Navigation/routes';
+import type { AppNavigation, ScreenProps } from '../../Navigation/routes';
 import { DayCell } from './watch/DayCell';
 
-export function BiteDaysScreen({ navigation, route }: ScreenProps<'BiteDays'>): ReactElement {
-  const { biteId } = route.params;
+function BiteDays({ bite, navigation }: { bite: Bite; navigation: AppNavigation }): ReactElement {
   const { t } = useTranslation('bites');
   const { formatDate } = useFormatters();
   const today = useAppSelector(selectToday);
-  const bite = useAppSelector((state) => selectBiteById(state, biteId));
-  if (!bite) return <MissingBite />;
-
   const days = listWatchDays(bite, today)
     .filter(({ status }) => status !== 'upcoming')
     .reverse();
@@ -46,7 +41,7 @@ export function BiteDaysScreen({ navigation, route }: ScreenProps<'BiteDays'>): 
         leading={<DayCell status={status} style={styles.cell} />}
         title={day ? `${t('watch.dayNumber', { day })} · ${dateText}` : dateText}
         subtitle={answerTexts[status]}
-        onPress={() => navigation.navigate('BiteDayCheck', { biteId, date })}
+        onPress={() => navigation.navigate('BiteDayCheck', { biteId: bite.id, date })}
       />
     );
   }
@@ -65,6 +60,14 @@ export function BiteDaysScreen({ navigation, route }: ScreenProps<'BiteDays'>): 
         </>
       )}
     </Screen>
+  );
+}
+
+export function BiteDaysScreen({ navigation, route }: ScreenProps<'BiteDays'>): ReactElement {
+  return (
+    <BiteLoader biteId={route.params.biteId}>
+      {(bite) => <BiteDays bite={bite} navigation={navigation} />}
+    </BiteLoader>
   );
 }
 

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ReminderNotice } from '../../components/bites/ReminderNotice';
@@ -10,22 +10,32 @@ import { Screen, screenStyles } from '../../components/Screen';
 import { LargeTitle } from '../../components/ScreenHeader';
 import { SectionHeading } from '../../components/SectionHeading';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
+import type { Bite } from '../../data/bites/bite';
 import { BITE_KEY_PREFIX } from '../../data/bites/biteRecords';
 import { selectAllBites, selectAreBitesLoading } from '../../data/bites/biteSelectors';
 import { WATCH_DAY_COUNT } from '../../data/bites/watch';
 import { selectToday } from '../../data/device/deviceSlice';
 import { spacing } from '../../data/theme/layout';
+import { useDeferredWhileCovered } from '../../hooks/useDeferredWhileCovered';
 import { useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../Navigation/routes';
+import type { AppNavigation, ScreenProps } from '../../Navigation/routes';
 import { BiteListFooter } from './list/BiteListFooter';
 import { createListItems, type BiteListItem } from './list/createListItems';
 import { EndedBiteRow } from './list/EndedBiteRow';
 import { SubjectCard } from './list/SubjectCard';
 
-export function BitesScreen({ navigation }: ScreenProps<'Bites'>): ReactElement {
+interface BiteListProps {
+  bites: Bite[];
+  isLoading: boolean;
+  navigation: AppNavigation;
+}
+
+const BiteList = memo(function BiteList({
+  bites,
+  isLoading,
+  navigation,
+}: BiteListProps): ReactElement {
   const { t } = useTranslation('bites');
-  const bites = useAppSelector(selectAllBites);
-  const isLoading = useAppSelector(selectAreBitesLoading);
   const today = useAppSelector(selectToday);
   const items = useMemo(() => createListItems(bites, today), [bites, today]);
 
@@ -109,6 +119,12 @@ export function BitesScreen({ navigation }: ScreenProps<'Bites'>): ReactElement 
       />
     </Screen>
   );
+});
+
+export function BitesScreen({ navigation }: ScreenProps<'Bites'>): ReactElement {
+  const bites = useDeferredWhileCovered(useAppSelector(selectAllBites));
+  const isLoading = useDeferredWhileCovered(useAppSelector(selectAreBitesLoading));
+  return <BiteList bites={bites} isLoading={isLoading} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -11,21 +11,46 @@ import { selectRegionId } from '../../data/regions/regionSelectors';
 import { chooseRegion } from '../../data/regions/regionThunks';
 import { selectSettings } from '../../data/settings/settingsSlice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/useStore';
 import type { ScreenProps } from '../../Navigation/routes';
 
 const CONTINENTS: Continent[] = ['europe', 'americas', 'asiaPacific', 'other'];
 
-export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>): ReactElement {
+interface RegionRowProps {
+  choice: RegionId | 'auto';
+  onPress(choice: RegionId | 'auto'): void;
+}
+
+function RegionRow({ choice, onPress }: RegionRowProps): ReactElement {
   const { t } = useTranslation(['guide', 'regions']);
+  const isSelected = useAppSelector((state) =>
+    selectSettings(state).regionMode === 'auto'
+      ? choice === 'auto'
+      : choice === selectRegionId(state),
+  );
+  const rowProps = { role: 'radio', isSelected, onPress: () => onPress(choice) } as const;
+  return choice === 'auto' ? (
+    <ListRow
+      icon="crosshairs-gps"
+      title={t('regionPicker.automatic')}
+      subtitle={t('regionPicker.automaticHint')}
+      {...rowProps}
+    />
+  ) : (
+    <ListRow title={t(`regions:${choice}.name`)} {...rowProps} />
+  );
+}
+
+export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>): ReactElement {
+  const { t } = useTranslation('guide');
   const dispatch = useAppDispatch();
-  const shownRegionId = useAppSelector(selectRegionId);
-  const isAutomatic = useAppSelector(selectSettings).regionMode === 'auto';
+  const store = useAppStore();
   const choose = useAsyncAction(async (choice: RegionId | 'auto') => {
     await dispatch(chooseRegion(choice));
     navigation.goBack();
   });
-  const shownContinent = REGIONS[shownRegionId].continent;
+  // Read once, so that the rows do not move while the screen is open.
+  const [shownContinent] = useState(() => REGIONS[selectRegionId(store.getState())].continent);
   const continents = shownContinent === 'other' ? CONTINENTS : [shownContinent, ...CONTINENTS];
 
   return (
@@ -34,27 +59,14 @@ export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>):
       footer={choose.hasFailed && <SaveFailedNotice />}
     >
       <ListGroup>
-        <ListRow
-          role="radio"
-          icon="crosshairs-gps"
-          title={t('regionPicker.automatic')}
-          subtitle={t('regionPicker.automaticHint')}
-          isSelected={isAutomatic}
-          onPress={() => void choose.run('auto')}
-        />
+        <RegionRow choice="auto" onPress={choose.run} />
       </ListGroup>
       {[...new Set(continents)].map((continent) => (
         <Fragment key={continent}>
           <SectionHeading title={t(`regionPicker.continents.${continent}`)} />
           <ListGroup>
             {REGION_IDS.filter((id) => REGIONS[id].continent === continent).map((id) => (
-              <ListRow
-                key={id}
-                role="radio"
-                title={t(`regions:${id}.name`)}
-                isSelected={!isAutomatic && id === shownRegionId}
-                onPress={() => void choose.run(id)}
-              />
+              <RegionRow key={id} choice={id} onPress={choose.run} />
             ))}
           </ListGroup>
         </Fragment>

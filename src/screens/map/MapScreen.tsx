@@ -11,9 +11,8 @@ import { MapCanvas } from '../../components/map/MapCanvas';
 import { MapControls } from '../../components/map/MapControls';
 import { MapPanel } from '../../components/map/MapPanel';
 import { ViewSummary } from '../../components/map/ViewSummary';
-import { DroppedReportNotice } from '../../components/report/DroppedReportNotice';
+import { ReportQueueNotices } from '../../components/report/ReportQueueNotices';
 import { ReportSheet } from '../../components/report/ReportSheet';
-import { WaitingReports } from '../../components/report/WaitingReports';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
 import { useTheme } from '../../context/ThemeContext';
 import type { RegionFacts } from '../../data/regions/regions';
@@ -22,12 +21,10 @@ import type { Coordinates } from '../../data/sightings/contract/grid';
 import { createCamera, findNearest, getMetresPerPoint } from '../../data/sightings/map/geometry';
 import { listVisibleCells, type MapCell } from '../../data/sightings/map/mapCells';
 import { createCellsOverlay } from '../../data/sightings/map/overlay';
-import { selectReportQueue } from '../../data/sightings/sightingsSlice';
 import { MIN_TOUCH_SIZE } from '../../data/theme/layout';
 import { useMapCells } from '../../hooks/map/useMapCells';
 import { useMapController } from '../../hooks/map/useMapController';
 import { useRegion } from '../../hooks/useRegion';
-import { useAppSelector } from '../../hooks/useStore';
 
 /** The panel always covers this much, so the map need not resize when the panel grows. */
 const MAP_BOTTOM_INSET = 130;
@@ -38,7 +35,6 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
   const { t } = useTranslation('map');
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const queue = useAppSelector(selectReportQueue);
   const [genus, setGenus] = useState<Genus>();
   const [selection, setSelection] = useState<MapCell>();
   const [openSheet, setOpenSheet] = useState<'list' | 'report'>();
@@ -87,11 +83,8 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
           />
         }
       >
-        {queue.dropped.map((report) => (
-          <DroppedReportNotice key={report.id} report={report} />
-        ))}
         {status === 'failed' && <ConnectionNotice fetchedAt={fetchedAt} onRetry={reload} />}
-        {queue.pending.length > 0 && <WaitingReports reports={queue.pending} />}
+        <ReportQueueNotices />
         {selectedCell && (
           <CellSummary
             cell={selectedCell}

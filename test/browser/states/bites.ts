@@ -25,6 +25,14 @@ export const screenStates = [
   { name: 'bites-empty', reach: ({ openTab }) => openTab('Bites') },
   { name: 'bites-list', options: family, reach: ({ openTab }) => openTab('Bites') },
   {
+    name: 'bites-list-answered',
+    options: family,
+    async reach({ openTab, tap, t }) {
+      await openTab('Bites');
+      await tap(t('bites:check.noSymptoms'));
+    },
+  },
+  {
     name: 'bites-list-problems',
     options: { ...device, scenario: 'bite-log-problems' },
     reach: ({ openTab }) => openTab('Bites'),

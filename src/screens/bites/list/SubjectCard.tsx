@@ -1,6 +1,7 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { BiteRow } from '../../../components/bites/BiteRow';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
@@ -22,8 +23,16 @@ interface SubjectCardProps {
   onOpen(biteId: string): void;
 }
 
+/** The list builds new `bites` arrays whenever any bite changes. */
+function arePropsEqual(previous: SubjectCardProps, next: SubjectCardProps): boolean {
+  return previous.onOpen === next.onOpen && shallowEqual(previous.bites, next.bites);
+}
+
 /** One tap answers today's check for every bite in the card. */
-export function SubjectCard({ bites, onOpen }: SubjectCardProps): ReactElement {
+export const SubjectCard = memo(function SubjectCard({
+  bites,
+  onOpen,
+}: SubjectCardProps): ReactElement {
   const { t } = useTranslation('bites');
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
@@ -65,7 +74,7 @@ export function SubjectCard({ bites, onOpen }: SubjectCardProps): ReactElement {
       )}
     </Card>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },

@@ -38,7 +38,9 @@ interface SymptomChecklistProps {
 /** Shows only what is stored. Until the day is answered, `CheckFooter` offers "No symptoms". */
 export function SymptomChecklist({ bite, date, onAnswer }: SymptomChecklistProps): ReactElement {
   const { t } = useTranslation('bites');
-  const hasSiblings = filterSiblings(bite, useAppSelector(selectActiveBites)).length > 0;
+  const hasSiblings = useAppSelector(
+    (state) => filterSiblings(bite, selectActiveBites(state)).length > 0,
+  );
   const check = findCheck(bite, date);
   const recorded = check?.symptoms ?? [];
   // A bite that was changed between a person and a pet still shows what was recorded before.
