@@ -9,11 +9,14 @@ export function createPreviewReminders(clock: Clock): Reminders {
     scheduleReminder: async (reminder) =>
       localStorage.setItem(PREFIX + reminder.notificationId, JSON.stringify(reminder)),
     cancelReminder: async (notificationId) => localStorage.removeItem(PREFIX + notificationId),
-    listReminders: async () =>
-      Object.keys(localStorage)
+    async listReminders() {
+      // As on a phone, the reply arrives in a later task.
+      await new Promise((resolve) => setTimeout(resolve));
+      return Object.keys(localStorage)
         .filter((key) => key.startsWith(PREFIX))
         .map((key) => JSON.parse(localStorage[key]) as Reminder)
-        .filter(({ triggerTime }) => triggerTime > clock.getNow().toMillis()),
+        .filter(({ triggerTime }) => triggerTime > clock.getNow().toMillis());
+    },
     addOpenListener(listener) {
       window.addEventListener('reminderopen', listener);
       return () => window.removeEventListener('reminderopen', listener);

@@ -76,7 +76,8 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     // Browser tests wait for this attribute.
     map.on('idle', () => map.getContainer().toggleAttribute('data-idle', true));
     map.on('render', () => map.getContainer().toggleAttribute('data-idle', false));
-    return () => map.remove();
+    // Releasing the WebGL context is slow. A phone does it on another thread.
+    return () => void setTimeout(() => map.remove());
   }, []);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import { useHasAcceptedDisclaimer } from '../hooks/useHasAcceptedDisclaimer';
 import type { TabRoutes } from './routes';
@@ -14,6 +14,21 @@ import { TabStack } from './TabStack';
 import { useReminderNavigation } from './useReminderNavigation';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const TabNavigator = memo(function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabs.map(({ rootName }) => (
+        <Tabs.Screen key={rootName} name={`${rootName}Tab`}>
+          {() => <TabStack rootName={rootName} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+});
 
 /** Counts the returns to the first-launch state, which "Delete everything" causes. */
 function useResetCount(): number {
@@ -47,16 +62,7 @@ export function AppNavigator(): ReactElement {
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
     >
-      <Tabs.Navigator
-        tabBar={(props) => <TabBar {...props} />}
-        screenOptions={{ headerShown: false }}
-      >
-        {tabs.map(({ rootName }) => (
-          <Tabs.Screen key={rootName} name={`${rootName}Tab`}>
-            {() => <TabStack rootName={rootName} />}
-          </Tabs.Screen>
-        ))}
-      </Tabs.Navigator>
+      <TabNavigator />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -32,13 +32,14 @@ export interface SheetProps {
 
 const ANIMATION_MS = 240;
 
-/** Keeps its last content while the sheet slides out. */
-const SheetContent = memo(
-  function SheetContent({ children }: Pick<SheetProps, 'isVisible' | 'children'>): ReactNode {
-    return children;
-  },
-  (_previous, next) => !next.isVisible,
-);
+/** While the sheet closes, its content follows in a background render, and does not delay the slide. */
+function SheetContent({
+  isVisible,
+  children,
+}: Pick<SheetProps, 'isVisible' | 'children'>): ReactNode {
+  const deferredChildren = useDeferredValue(children);
+  return isVisible ? children : deferredChildren;
+}
 
 export function Sheet({
   isVisible: shouldBeVisible,

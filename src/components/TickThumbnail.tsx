@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { Deferred } from './Deferred';
 import { TickIllustration } from './illustrations/TickIllustration';
 
 /** A tick on a rounded square of `size` points. */
@@ -12,7 +13,9 @@ export function TickThumbnail({
   const shape = { width: size, height: size, borderRadius: size * 0.22 };
   return (
     <View style={[styles.tile, shape, { backgroundColor }]}>
-      <TickIllustration size={size * 0.9} {...tickProps} />
+      <Deferred>
+        <TickIllustration size={size * 0.9} {...tickProps} />
+      </Deferred>
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, radius, spacing } from '../../data/theme/layout';
 import type { Analyser } from '../../hooks/identify/useAnalyser';
 import { useCameraSettings } from '../../hooks/identify/useCameraSettings';
 import { useIsScreenActive } from '../../hooks/identify/useIsScreenActive';
+import { Deferred } from '../Deferred';
 import { LightStatusBar } from '../LightStatusBar';
 import { CameraControls } from './CameraControls';
 import { CameraStatus, type CameraStatusId } from './CameraStatus';
@@ -63,15 +64,17 @@ export function LiveCamera({
     <View style={styles.screen}>
       <LightStatusBar />
       <View testID="viewfinder" onLayout={handleLayout} style={styles.viewfinder}>
-        <CameraView
-          ref={camera}
-          isActive={isActive}
-          isTorchOn={settings.isTorchOn}
-          isInverted={settings.isInverted}
-          zoomFactor={settings.zoomFactor}
-          onReady={setCapabilities}
-          onUnavailable={onUnavailable}
-        />
+        <Deferred>
+          <CameraView
+            ref={camera}
+            isActive={isActive}
+            isTorchOn={settings.isTorchOn}
+            isInverted={settings.isInverted}
+            zoomFactor={settings.zoomFactor}
+            onReady={setCapabilities}
+            onUnavailable={onUnavailable}
+          />
+        </Deferred>
         {layout && <FramingGuide layout={layout} hasScrim={!settings.isInverted} />}
         <FocusTarget onFocus={(point) => camera.current?.focusAt(point)} />
         <View style={styles.controls}>

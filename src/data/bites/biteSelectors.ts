@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { selectToday } from '../device/deviceSlice';
 import type { RootState } from '../store';
-import { getSubjectKey, type Bite, type Subject } from './bite';
+import { getSubjectKey, type Bite, type Observation, type Subject } from './bite';
 import { getWatchStatus } from './watch';
 
 /** Newest first. */
@@ -11,6 +11,14 @@ export function selectAllBites(state: RootState): Bite[] {
 
 export function selectBiteById(state: RootState, biteId: string | undefined): Bite | undefined {
   return state.bites.bites.find(({ id }) => id === biteId);
+}
+
+export function selectObservationById(
+  state: RootState,
+  biteId: string,
+  observationId: string | undefined,
+): Observation | undefined {
+  return selectBiteById(state, biteId)?.observations.find(({ id }) => id === observationId);
 }
 
 export function selectAreBitesLoading(state: RootState): boolean {

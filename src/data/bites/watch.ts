@@ -19,7 +19,7 @@ export interface WatchDay {
   check: SymptomCheck | undefined;
 }
 
-type DatedBite = Pick<Bite, 'occurredAt'>;
+export type DatedBite = Pick<Bite, 'occurredAt'>;
 
 /** Returns 1 on the bite's own local date. The result is not limited to the watch. */
 export function getDayNumber(bite: DatedBite, date: CalendarDate): number {

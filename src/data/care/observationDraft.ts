@@ -1,4 +1,5 @@
-import type { Bite, Observation } from '../bites/bite';
+import type { Observation } from '../bites/bite';
+import type { DatedBite } from '../bites/watch';
 import { getCalendarDate, type CalendarDate } from '../dates/calendarDate';
 import type { UnsavedPhoto } from '../photos/unsavedPhoto';
 import { parseWidth, type WidthError, type WidthUnit } from './width';
@@ -17,7 +18,7 @@ export type ObservationError = WidthError | 'empty';
 type ValidFields = Pick<Observation, 'date' | 'widthMillimetres' | 'note'>;
 
 /** Returns `today`, unless travel westwards has put it before the bite's own date. */
-export function getLatestObservationDate(bite: Bite, today: CalendarDate): CalendarDate {
+export function getLatestObservationDate(bite: DatedBite, today: CalendarDate): CalendarDate {
   const biteDate = getCalendarDate(bite.occurredAt);
   return today < biteDate ? biteDate : today;
 }

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { TFunction } from 'i18next';
 import { MAX_WIDTH_MILLIMETRES } from '../bites/bite';
 
@@ -26,11 +27,16 @@ export function parseWidth(text: string, unit: WidthUnit): ParsedWidth {
   return isInRange ? { millimetres } : { error: 'outOfRange' };
 }
 
+/** Constructing an Intl.NumberFormat is slow on Hermes. */
+const getNumberFormat = weakMapMemoize(
+  (locale: string, maximumFractionDigits: number) =>
+    new Intl.NumberFormat(locale, { maximumFractionDigits }),
+);
+
 /** Returns the number without its unit, as `parseWidth` reads it. */
 export function formatWidthNumber(millimetres: number, unit: WidthUnit, locale: string): string {
   const scale = UNIT_SCALES[unit];
-  const format = new Intl.NumberFormat(locale, { maximumFractionDigits: scale.fractionDigits });
-  return format.format(millimetres / scale.millimetres);
+  return getNumberFormat(locale, scale.fractionDigits).format(millimetres / scale.millimetres);
 }
 
 export function formatWidth(

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { CheckAnswer } from '../../data/bites/checks';
 import { answerCheck } from '../../data/bites/checkThunks';
 import type { CalendarDate } from '../../data/dates/calendarDate';
@@ -15,16 +15,19 @@ export function useCheckAnswer(biteId: string, date: CalendarDate): CheckAnswerA
   const dispatch = useAppDispatch();
   const [hasFailed, setHasFailed] = useState(false);
 
-  async function submitAnswer(answer: CheckAnswer): Promise<boolean> {
-    setHasFailed(false);
-    try {
-      await dispatch(answerCheck(biteId, date, answer));
-      return true;
-    } catch {
-      setHasFailed(true);
-      return false;
-    }
-  }
+  const submitAnswer = useCallback(
+    async (answer: CheckAnswer) => {
+      setHasFailed(false);
+      try {
+        await dispatch(answerCheck(biteId, date, answer));
+        return true;
+      } catch {
+        setHasFailed(true);
+        return false;
+      }
+    },
+    [biteId, date, dispatch],
+  );
 
   return { submitAnswer, hasFailed };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import type { Bite } from '../../data/bites/bite';
@@ -30,21 +30,23 @@ export function useBiteSummary(bite: Bite): BiteSummaryState {
   const appLanguage = useAppSelector(selectLanguage);
   const [chosenLanguage, setChosenLanguage] = useState<Language>();
   const language = chosenLanguage ?? appLanguage;
-  const options = {
-    i18n,
-    locale: resolveLocale(language, useAppSelector(selectLocaleTags)),
-    uses24HourClock: useAppSelector(selectUses24HourClock),
-    widthUnit: useAppSelector(selectWidthUnit),
-    today: useAppSelector(selectToday),
-  };
+  const locale = resolveLocale(language, useAppSelector(selectLocaleTags));
+  const uses24HourClock = useAppSelector(selectUses24HourClock);
+  const widthUnit = useAppSelector(selectWidthUnit);
+  const today = useAppSelector(selectToday);
+  const options = useMemo(
+    () => ({ i18n, locale, uses24HourClock, widthUnit, today }),
+    [i18n, locale, uses24HourClock, widthUnit, today],
+  );
+  const summary = useMemo(() => createBiteSummary(bite, options), [bite, options]);
   const share = useAsyncAction(({ includesPhotos }: { includesPhotos: boolean }) =>
     shareSummary(services, bite, { ...options, includesPhotos }),
   );
 
   async function changeLanguage(nextLanguage: Language): Promise<void> {
     await i18n.loadLanguages(nextLanguage);
-    setChosenLanguage(nextLanguage);
+    startTransition(() => setChosenLanguage(nextLanguage));
   }
 
-  return { summary: createBiteSummary(bite, options), language, changeLanguage, share };
+  return { summary, language, changeLanguage, share };
 }

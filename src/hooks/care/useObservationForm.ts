@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
-import type { Observation } from '../../data/bites/bite';
+import { selectObservationById } from '../../data/bites/biteSelectors';
 import { saveObservation } from '../../data/bites/observationThunks';
 import { selectWidthUnit } from '../../data/care/careSelectors';
 import {
@@ -14,7 +14,7 @@ import { selectLocale } from '../../data/content/i18n/languageSelectors';
 import type { CalendarDate } from '../../data/dates/calendarDate';
 import { updateSettings } from '../../data/settings/settingsThunks';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
-import { useAppDispatch, useAppSelector } from '../useStore';
+import { useAppDispatch, useAppSelector, useAppStore } from '../useStore';
 
 interface ObservationForm {
   draft: ObservationDraft;
@@ -31,7 +31,7 @@ interface ObservationForm {
 interface ObservationFormOptions {
   biteId: string;
   /** Undefined for a new observation. */
-  observation: Observation | undefined;
+  observationId: string | undefined;
   defaultDate: CalendarDate;
   onInvalid(): void;
   onSaved(): void;
@@ -39,12 +39,16 @@ interface ObservationFormOptions {
 
 export function useObservationForm({
   biteId,
-  observation,
+  observationId,
   defaultDate,
   onInvalid,
   onSaved,
 }: ObservationFormOptions): ObservationForm {
   const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const [observation] = useState(() =>
+    selectObservationById(store.getState(), biteId, observationId),
+  );
   const locale = useAppSelector(selectLocale);
   const [unit, setUnit] = useState(useAppSelector(selectWidthUnit));
   const [id] = useState(() => observation?.id ?? createUuid());

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import type { ProductKind } from '../../data/entitlement/entitlements';
 import {
   purchaseProduct,
@@ -24,8 +24,12 @@ export function useStoreTransaction(): StoreTransaction {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<TransactionStatus>('idle');
   const transaction = useAsyncAction(async (kind?: ProductKind) => {
-    setStatus(kind ? 'purchasing' : 'restoring');
-    setStatus(kind ? await dispatch(purchaseProduct(kind)) : await dispatch(restorePurchases()));
+    // As transitions, these render together with the change of access that they cause.
+    startTransition(() => setStatus(kind ? 'purchasing' : 'restoring'));
+    const outcome = kind
+      ? await dispatch(purchaseProduct(kind))
+      : await dispatch(restorePurchases());
+    startTransition(() => setStatus(outcome));
   });
   return {
     status,

@@ -1,33 +1,26 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { BiteLoader } from '../../components/bites/BiteLoader';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SpreadingPrompt } from '../../components/care/SpreadingPrompt';
-import { EmptyState } from '../../components/EmptyState';
-import { EmptyStateIllustration } from '../../components/illustrations/EmptyStateIllustration';
 import { RashIllustration } from '../../components/illustrations/RashIllustration';
-import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import type { Bite } from '../../data/bites/bite';
 import { findGrowth } from '../../data/care/growth';
-import { filterPhotoEntries, listTimelineEntries } from '../../data/care/timeline';
 import { useBiteTitle } from '../../hooks/bites/useBiteTitle';
 import type { AppNavigation, ScreenProps } from '../../Navigation/routes';
-import { PhotoComparison } from './PhotoComparison';
-import { TimelineRow } from './TimelineRow';
+import { TimelineEntries } from './TimelineEntries';
 
 function Timeline({ bite, navigation }: { bite: Bite; navigation: AppNavigation }): ReactElement {
   const { t } = useTranslation('care');
   const biteId = bite.id;
   const biteTitle = useBiteTitle(bite);
-  const entries = listTimelineEntries(bite);
-  const maxWidth = Math.max(...entries.map((entry) => entry.widthMillimetres ?? 0));
+  const deferredBite = useDeferredValue(bite);
 
   // A new growth brings its prompt into view.
   const scrollRef = useRef<ScrollView>(null);
@@ -52,32 +45,7 @@ function Timeline({ bite, navigation }: { bite: Bite; navigation: AppNavigation 
         {biteTitle}
       </Text>
       <SpreadingPrompt bite={bite} showsConfirmation />
-      <PhotoComparison photos={filterPhotoEntries(entries)} />
-      {entries.length === 0 ? (
-        <EmptyState
-          illustration={<EmptyStateIllustration scene="photos" width={220} />}
-          title={t('timeline.emptyTitle')}
-          message={t('timeline.emptyMessage')}
-        />
-      ) : (
-        <>
-          <SectionHeading title={t('timeline.entries')} />
-          <ListGroup>
-            {entries.map((entry) => (
-              <TimelineRow
-                key={entry.id}
-                entry={entry}
-                maxWidthMillimetres={maxWidth}
-                onPress={() =>
-                  entry.isFromBite
-                    ? navigation.navigate('BiteEditor', { biteId })
-                    : navigation.navigate('ObservationEditor', { biteId, observationId: entry.id })
-                }
-              />
-            ))}
-          </ListGroup>
-        </>
-      )}
+      <TimelineEntries bite={deferredBite} />
       {bite.subject.kind !== 'pet' && (
         <Card isFlush>
           <ListRow

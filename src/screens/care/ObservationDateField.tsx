@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useServices } from '../../context/ServicesContext';
-import type { Bite } from '../../data/bites/bite';
-import { getDayNumber } from '../../data/bites/watch';
+import { getDayNumber, type DatedBite } from '../../data/bites/watch';
 import { getLatestObservationDate } from '../../data/care/observationDraft';
 import {
   countDaysBetween,
@@ -14,7 +13,7 @@ import {
 import { useEntryHeading } from '../../hooks/care/useEntryHeading';
 
 interface ObservationDateFieldProps {
-  bite: Bite;
+  bite: DatedBite;
   date: CalendarDate;
   onChange(date: CalendarDate): void;
 }

@@ -1,26 +1,26 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
-import { BiteLoader } from '../../components/bites/BiteLoader';
 import { DiscardChangesSheet } from '../../components/bites/DiscardChangesSheet';
+import { MissingBite } from '../../components/bites/MissingBite';
 import { PhotoField } from '../../components/bites/PhotoField';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { SaveFailedNotice } from '../../components/SaveFailedNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { TextField } from '../../components/TextField';
-import { MAX_NOTES_LENGTH, type Bite } from '../../data/bites/bite';
-import { deleteObservation } from '../../data/bites/observationThunks';
+import { MAX_NOTES_LENGTH } from '../../data/bites/bite';
+import { selectBiteById } from '../../data/bites/biteSelectors';
+import type { DatedBite } from '../../data/bites/watch';
 import { getLatestObservationDate } from '../../data/care/observationDraft';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useLeaveGuard } from '../../hooks/bites/useLeaveGuard';
 import { useObservationForm } from '../../hooks/care/useObservationForm';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../Navigation/routes';
+import { DeleteObservationButton } from './DeleteObservationButton';
 import { ObservationDateField } from './ObservationDateField';
 import { WidthField } from './WidthField';
 
@@ -30,32 +30,25 @@ function ObservationEditor({
   bite,
   navigation,
   route,
-}: EditorProps & { bite: Bite }): ReactElement {
+}: EditorProps & { bite: DatedBite }): ReactElement {
   const { t } = useTranslation(['care', 'common']);
-  const dispatch = useAppDispatch();
   const today = useAppSelector(selectToday);
-  const { observationId, date = getLatestObservationDate(bite, today) } = route.params;
-  const observation = bite.observations.find(({ id }) => id === observationId);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const { biteId, observationId, date = getLatestObservationDate(bite, today) } = route.params;
   const scrollRef = useRef<ScrollView>(null);
   const widthFieldOffset = useRef(0);
   const form = useObservationForm({
-    biteId: bite.id,
-    observation,
+    biteId,
+    observationId,
     defaultDate: date,
     onInvalid: () => scrollRef.current?.scrollTo({ y: widthFieldOffset.current, animated: false }),
     onSaved: openTimeline,
   });
   const guard = useLeaveGuard(form.hasChanges);
-  const deletion = useAsyncAction(async (id: string) => {
-    await dispatch(deleteObservation(bite.id, id));
-    setIsConfirmingDelete(false);
-  });
 
   /** The timeline shows the result, and the prompt if a width has grown. */
   function openTimeline(): void {
     guard.allowLeaving();
-    navigation.popTo('BiteTimeline', { biteId: bite.id });
+    navigation.popTo('BiteTimeline', { biteId });
   }
 
   const footer = (
@@ -101,37 +94,21 @@ function ObservationEditor({
         onChangeText={(note) => form.changeDraft({ note })}
       />
       {observationId && (
-        <>
-          <Button
-            variant="dangerPlain"
-            icon="trash-can-outline"
-            label={t('entry.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-          <ConfirmSheet
-            isDestructive
-            isVisible={isConfirmingDelete}
-            title={t('entry.delete')}
-            message={t('entry.deleteMessage')}
-            confirmLabel={t('common:actions.delete')}
-            isPending={deletion.isPending}
-            onConfirm={() => deletion.run(observationId)}
-            onClose={() => setIsConfirmingDelete(false)}
-            onHidden={observation ? undefined : openTimeline}
-          >
-            {deletion.hasFailed && <SaveFailedNotice />}
-          </ConfirmSheet>
-        </>
+        <DeleteObservationButton
+          biteId={biteId}
+          observationId={observationId}
+          onDeleted={openTimeline}
+        />
       )}
       <DiscardChangesSheet guard={guard} />
     </Screen>
   );
 }
 
+/** Selects only the bite's date, so that saving does not render the form once more as it closes. */
 export function ObservationEditorScreen(props: EditorProps): ReactElement {
-  return (
-    <BiteLoader biteId={props.route.params.biteId}>
-      {(bite) => <ObservationEditor bite={bite} {...props} />}
-    </BiteLoader>
-  );
+  const { biteId } = props.route.params;
+  const occurredAt = useAppSelector((state) => selectBiteById(state, biteId)?.occurredAt);
+  if (!occurredAt) return <MissingBite />;
+  return <ObservationEditor key={biteId} bite={{ occurredAt }} {...props} />;
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,8 +57,11 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
 
   function selectListedCell(cell: MapCell): void {
     closeSheet();
-    setSelection(cell);
-    map.zoomBy(0, cell.position);
+    // The closing sheet still covers the panel and the map.
+    startTransition(() => {
+      setSelection(cell);
+      map.zoomBy(0, cell.position);
+    });
   }
 
   return (

@@ -16,7 +16,7 @@ const INSET = 2 * (spacing.md + BORDER_WIDTH);
 const LABEL_FONT_SIZE = 15;
 
 /** `inline` and `stacked` tiles take half of a row, with the icon beside or above the label. */
-type TileLayout = 'inline' | 'stacked' | 'fullWidth';
+export type TileLayout = 'inline' | 'stacked' | 'fullWidth';
 
 /** Returns the width of the longest word at the default text size. It ignores soft hyphens. */
 function estimateWordWidth(text: string): number {

@@ -58,19 +58,20 @@ export const BiteWatch = memo(function BiteWatch({ bite, onDelete }: BiteWatchPr
   const { submitAnswer, hasFailed } = useCheckAnswer(bite.id, date);
   const { kind, name } = bite.subject;
   const biteId = bite.id;
+  // An answer draws its tile and the footer first.
   const deferredBite = useDeferredValue(bite);
 
   // The card leads the screen only if it was there from the start. One that an answer brings up
   // follows the tiles, so that they stay under the finger.
-  const hasCard = needsCare(bite);
+  const hasCard = needsCare(deferredBite);
   const [wasCardAlwaysShown, setWasCardAlwaysShown] = useState(hasCard);
   if (wasCardAlwaysShown && !hasCard) setWasCardAlwaysShown(false);
   const isCardAbove = wasCardAlwaysShown || !isActive;
   const scroll = useSeekCareScroll(isCardAbove);
   const card = hasCard && (
     <SeekCareCard
-      bite={bite}
-      checks={listChecksWithSymptoms(bite)}
+      bite={deferredBite}
+      checks={listChecksWithSymptoms(deferredBite)}
       onLayout={scroll.handleCardLayout}
     />
   );
@@ -106,7 +107,7 @@ export const BiteWatch = memo(function BiteWatch({ bite, onDelete }: BiteWatchPr
       }
       footer={renderFooter()}
     >
-      <WatchOverview bite={bite} onPress={() => navigation.navigate('BiteDays', { biteId })} />
+      <WatchOverview bite={deferredBite} />
       {isCardAbove && card}
       <ProphylaxisPrompt bite={bite} />
       <SpreadingPrompt bite={bite} />

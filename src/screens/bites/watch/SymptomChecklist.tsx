@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Footnote } from '../../../components/Footnote';
@@ -12,7 +12,7 @@ import { findCheck } from '../../../data/bites/watch';
 import type { CalendarDate } from '../../../data/dates/calendarDate';
 import { spacing } from '../../../data/theme/layout';
 import { useAppSelector } from '../../../hooks/useStore';
-import { AnswerTile, useTileLayout } from './AnswerTile';
+import { AnswerTile, useTileLayout, type TileLayout } from './AnswerTile';
 
 const SYMPTOM_ICONS: Record<Symptom, IconName> = {
   rash: 'dots-hexagon',
@@ -28,6 +28,32 @@ const SYMPTOM_ICONS: Record<Symptom, IconName> = {
   darkUrine: 'water',
   biteSwelling: 'bullseye',
 };
+
+interface SymptomTileProps {
+  symptom: Symptom;
+  layout: TileLayout;
+  isSelected: boolean;
+  onAnswer(answer: CheckAnswer): void;
+}
+
+const SymptomTile = memo(function SymptomTile({
+  symptom,
+  layout,
+  isSelected,
+  onAnswer,
+}: SymptomTileProps): ReactElement {
+  const { t } = useTranslation('bites');
+  return (
+    <AnswerTile
+      label={t(`symptoms.${symptom}`)}
+      icon={SYMPTOM_ICONS[symptom]}
+      layout={layout}
+      selectedTone="danger"
+      isSelected={isSelected}
+      onPress={() => onAnswer({ type: isSelected ? 'symptomRemoved' : 'symptomAdded', symptom })}
+    />
+  );
+});
 
 interface SymptomChecklistProps {
   bite: Bite;
@@ -49,22 +75,15 @@ export function SymptomChecklist({ bite, date, onAnswer }: SymptomChecklistProps
   return (
     <>
       <View style={styles.tiles}>
-        {symptoms.map((symptom) => {
-          const isSelected = recorded.includes(symptom);
-          return (
-            <AnswerTile
-              key={symptom}
-              label={t(`symptoms.${symptom}`)}
-              icon={SYMPTOM_ICONS[symptom]}
-              layout={layout}
-              selectedTone="danger"
-              isSelected={isSelected}
-              onPress={() =>
-                onAnswer({ type: isSelected ? 'symptomRemoved' : 'symptomAdded', symptom })
-              }
-            />
-          );
-        })}
+        {symptoms.map((symptom) => (
+          <SymptomTile
+            key={symptom}
+            symptom={symptom}
+            layout={layout}
+            isSelected={recorded.includes(symptom)}
+            onAnswer={onAnswer}
+          />
+        ))}
         {check?.isSkinChecked && (
           <AnswerTile
             label={t('check.noSymptoms')}

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -16,20 +17,17 @@ import { selectToday } from '../../../data/device/deviceSlice';
 import { spacing } from '../../../data/theme/layout';
 import { useBiteDate } from '../../../hooks/bites/useBiteDate';
 import { useAppSelector } from '../../../hooks/useStore';
+import type { AppNavigation } from '../../../Navigation/routes';
 import { DayCell } from './DayCell';
 
 const COLUMN_COUNT = 10;
 const CELL_GAP = 5;
 
-interface WatchOverviewProps {
-  bite: Bite;
-  onPress(): void;
-}
-
 /** The grid is hidden from screen readers: the day-by-day list that it opens is its equivalent. */
-export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactElement {
+export const WatchOverview = memo(function WatchOverview({ bite }: { bite: Bite }): ReactElement {
   const { t } = useTranslation('bites');
-
+  const navigation = useNavigation<AppNavigation>();
+  const openDays = (): void => navigation.navigate('BiteDays', { biteId: bite.id });
   const today = useAppSelector(selectToday);
   const status = getWatchStatus(bite, today);
   const currentDay = status === 'active' ? getWatchDay(bite, today) : undefined;
@@ -61,7 +59,7 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onPress}
+        onPress={openDays}
         style={({ pressed }) => [styles.grid, pressed && styles.pressed]}
       >
         {rows.map((row, index) => (
@@ -80,7 +78,7 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
       </Pressable>
       <Touchable
         label={[t('watch.allDays'), unansweredText].filter(Boolean).join(', ')}
-        onPress={onPress}
+        onPress={openDays}
         style={[styles.line, styles.linkRow]}
       >
         <View style={styles.link}>
@@ -95,7 +93,7 @@ export function WatchOverview({ bite, onPress }: WatchOverviewProps): ReactEleme
       </Touchable>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
