@@ -16,9 +16,14 @@ export async function openMap(app) {
   await waitForMap(app);
 }
 
-export async function openReportPreview(app) {
+export async function startReport(app) {
   await app.tap(app.t('map:report.title'));
+  await app.page.getByRole('dialog').waitFor();
   await app.tap('Ixodes', 'radio');
+}
+
+export async function openReportPreview(app) {
+  await startReport(app);
   await app.tap(app.t('map:report.useLocation'));
   await app.page.getByRole('dialog').locator('.maplibregl-map').waitFor();
   await waitForMap(app);

@@ -69,6 +69,7 @@ export const screenStates = [
       await app.tap(app.t('actions.save'));
       await app.tap('Draft');
       await app.tap(app.t('care:entry.delete'));
+      await app.page.getByRole('dialog').waitFor();
       await app.tap(app.t('actions.delete'));
       await app.page.getByText(app.t('care:timeline.emptyTitle')).waitFor();
     },

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import { EMPTY_QUEUE, MAX_REPORTS_PER_DAY } from '../../../src/data/sightings/reports/reportQueue';
-import { freiburgOptions, openMap, openReportPreview, waitForMap } from '../mapSteps';
+import { freiburgOptions, openMap, openReportPreview, startReport, waitForMap } from '../mapSteps';
 
 async function openAreaList(app) {
   await openMap(app);
@@ -81,8 +81,7 @@ const reachers = {
   },
   'map-report-details': async (app) => {
     await openMap(app);
-    await app.tap(app.t('map:report.title'));
-    await app.tap('Ixodes', 'radio');
+    await startReport(app);
   },
   'map-report-preview': async (app) => {
     await openMap(app);
