@@ -77,7 +77,7 @@ export class PostgresReportStore implements ReportStore {
     this.pool.on('error', (error) => this.logFailure(error));
   }
 
-  // Nearby reports update the same coarse cells, so separate transactions would wait on each other.
+  // Nearby reports update the same coarse cells, so a transaction each would mostly wait for locks.
   readonly insertReport = createBatchWriter<StoredReport>(async (reports) => {
     await this.runQuery({
       name: 'insert-reports',

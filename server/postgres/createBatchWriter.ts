@@ -4,18 +4,21 @@ interface PendingWrite<Item> {
   reject: (error: unknown) => void;
 }
 
+/** A second batch can execute while the first waits for its commit to reach the disk. */
+const MAX_WRITER_COUNT = 2;
+
 /**
- * Group commit. One batch is in progress at a time, and the items that arrive meanwhile form the
- * next. An item that finds the writer idle is written at once. Each promise settles with its batch.
+ * Group commit. The items that arrive while every writer is busy form the next batch. An item that
+ * finds an idle writer is written at once. Each promise settles with its batch.
  */
 export function createBatchWriter<Item>(
   writeBatch: (items: Item[]) => Promise<void>,
 ): (item: Item) => Promise<void> {
   const queue: PendingWrite<Item>[] = [];
-  let isWriting = false;
+  let writerCount = 0;
 
   async function drainQueue(): Promise<void> {
-    isWriting = true;
+    writerCount++;
     while (queue.length > 0) {
       const batch = queue.splice(0);
       try {
@@ -25,13 +28,13 @@ export function createBatchWriter<Item>(
         batch.forEach(({ reject }) => reject(error));
       }
     }
-    isWriting = false;
+    writerCount--;
   }
 
   return (item) =>
     new Promise((resolve, reject) => {
       queue.push({ item, resolve, reject });
-      if (!isWriting) {
+      if (writerCount < MAX_WRITER_COUNT) {
         void drainQueue();
       }
     });
