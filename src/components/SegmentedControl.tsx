@@ -20,12 +20,15 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
+  // The selected segment is lighter than the track in both themes.
+  const trackColor = isDark ? colors.surface : colors.border;
+  const selectedColor = isDark ? colors.border : colors.surface;
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, { backgroundColor: colors.border }]}
+      style={[styles.track, { backgroundColor: trackColor }]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -36,7 +39,7 @@ export function SegmentedControl<Value extends string>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surface }]}
+            style={[styles.segment, isSelected && { backgroundColor: selectedColor }]}
           >
             <Text
               variant="calloutStrong"

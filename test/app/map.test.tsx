@@ -138,3 +138,10 @@ test('a basemap that cannot be prepared can be retried', async () => {
   await press('Try again');
   expect(screen.getByTestId('map-view')).toBeOnTheScreen();
 });
+
+test('a basemap that cannot be prepared leaves no loading state', async () => {
+  const services = await createMapServices();
+  services.basemap.prepareFiles.mockRejectedValueOnce(new Error('disk full'));
+  await openMap(services);
+  expect(screen.queryByText('Loading reports…')).toBeNull();
+});

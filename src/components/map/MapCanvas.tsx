@@ -35,7 +35,8 @@ export function MapCanvas({
   const { MapView } = useServices();
   const colors = useMapColors();
   const isMotionReduced = useReducedMotion();
-  const { mapStyle, hasFailed, setHasFailed } = useBasemapStyle();
+  const { hasFailed, setHasFailed } = controller;
+  const mapStyle = useBasemapStyle(controller);
   const overlayLayers = useMemo(() => createOverlayLayers(colors), [colors]);
   const style = [StyleSheet.absoluteFill, { backgroundColor: colors.land }];
 

@@ -20,6 +20,9 @@ export interface MapController {
   camera: MapCamera;
   /** Undefined until the map has loaded. */
   viewport?: MapViewport;
+  /** The basemap could not be opened. */
+  hasFailed: boolean;
+  setHasFailed(hasFailed: boolean): void;
   setCamera(camera: MapCamera): void;
   setViewport(viewport: MapViewport): void;
   setTownFeatures(townFeatures: Feature[]): void;
@@ -36,11 +39,14 @@ export function useMapController(initialCamera: MapCamera): MapController {
   const formatDistance = useDistanceFormatter();
   const [camera, setCamera] = useState(initialCamera);
   const [viewport, setViewport] = useState<MapViewport>();
+  const [hasFailed, setHasFailed] = useState(false);
   const [towns, setTowns] = useState<Town[]>([]);
 
   return {
     camera,
     viewport,
+    hasFailed,
+    setHasFailed,
     setCamera,
     setViewport,
     setTownFeatures(townFeatures) {

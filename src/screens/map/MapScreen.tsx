@@ -14,7 +14,6 @@ import { ViewSummary } from '../../components/map/ViewSummary';
 import { ReportQueueNotices } from '../../components/report/ReportQueueNotices';
 import { ReportSheet } from '../../components/report/ReportSheet';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
-import { useTheme } from '../../context/ThemeContext';
 import type { RegionFacts } from '../../data/regions/regions';
 import type { Genus } from '../../data/sightings/contract/genera';
 import type { Coordinates } from '../../data/sightings/contract/grid';
@@ -23,6 +22,7 @@ import { listVisibleCells, type MapCell } from '../../data/sightings/map/mapCell
 import { createCellsOverlay } from '../../data/sightings/map/overlay';
 import { MIN_TOUCH_SIZE } from '../../data/theme/layout';
 import { useMapCells } from '../../hooks/map/useMapCells';
+import { useMapColors } from '../../hooks/map/useMapColors';
 import { useMapController } from '../../hooks/map/useMapController';
 import { useRegion } from '../../hooks/useRegion';
 
@@ -33,7 +33,7 @@ const ZOOM_PER_GRID_LEVEL = 2;
 
 function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
   const { t } = useTranslation('map');
-  const { colors } = useTheme();
+  const colors = useMapColors();
   const insets = useSafeAreaInsets();
   const [genus, setGenus] = useState<Genus>();
   const [selection, setSelection] = useState<MapCell>();
@@ -47,6 +47,8 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
   const selectedCell = visibleCells.find(
     ({ cellId, gridLevel }) => cellId === selection?.cellId && gridLevel === selection.gridLevel,
   );
+  const hasViewSummary =
+    !map.hasFailed && !selectedCell && (status !== 'failed' || visibleCells.length > 0);
   const overlay = useMemo(() => createCellsOverlay(cells, selectedCell), [cells, selectedCell]);
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -65,7 +67,7 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
   }
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.background }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.land }]}>
       <View style={styles.map}>
         <MapCanvas
           label={t('mapLabel')}
@@ -74,7 +76,7 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
           onPress={selectCellAt}
         />
       </View>
-      <GenusFilter genus={genus} onChange={setGenus} />
+      {!map.hasFailed && <GenusFilter genus={genus} onChange={setGenus} />}
       <View style={styles.spacer} />
       <MapControls controller={map} />
       <MapPanel
@@ -96,7 +98,7 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
             onClose={() => setSelection(undefined)}
           />
         )}
-        {!selectedCell && (status !== 'failed' || visibleCells.length > 0) && (
+        {hasViewSummary && (
           <ViewSummary
             visibleCells={visibleCells}
             isLoading={status === 'loading'}

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TransactionNotice } from '../../components/premium/TransactionNotice';
 import { Text } from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
 import type { ProductKind } from '../../data/entitlement/entitlements';
 import { selectIsCheckOverdue, selectProducts } from '../../data/entitlement/entitlementSlice';
 import { loadProducts, refreshEntitlement } from '../../data/entitlement/entitlementThunks';
@@ -39,6 +40,7 @@ function StoreUnavailableNotice(): ReactElement {
 export function PurchaseSection({ transaction }: { transaction: StoreTransaction }): ReactElement {
   const { t } = useTranslation('paywall');
   const dispatch = useAppDispatch();
+  const { isLargeText } = useTheme();
   const products = useAppSelector(selectProducts);
   const [selectedKind, setSelectedKind] = useState<ProductKind>('monthly');
   useEffect(() => void dispatch(loadProducts()), [dispatch]);
@@ -73,6 +75,9 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
   }
 
   const offer = selected.hasFreeWeek ? 'trial' : selected.kind;
+  // The notice must be on screen after the press. Large text puts the restore link a screen below.
+  const isNoticeLast =
+    isLargeText && ['nothingToRestore', 'restoreFailed'].includes(transaction.status);
   const isPurchasing = transaction.status === 'purchasing';
   return (
     <>
@@ -87,8 +92,7 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
           />
         ))}
       </View>
-      {/* Above the button, where it is on screen after the press. */}
-      {notice}
+      {!isNoticeLast && notice}
       <Button
         label={t(`offers.${offer}.action`)}
         isLoading={isPurchasing}
@@ -97,6 +101,7 @@ export function PurchaseSection({ transaction }: { transaction: StoreTransaction
       <Text variant="caption" color="textSecondary" align="center">
         {t(`offers.${offer}.terms`, { price: selected.displayPrice })}
       </Text>
+      {isNoticeLast && notice}
     </>
   );
 }
