@@ -36,10 +36,11 @@ body,
   display: flex;
 }
 
-/* Phones break Korean between words, and draw no scroll bars. */
+/* Phones break Korean between words, draw no scroll bars, and have no scroll anchoring. */
 :lang(ko) {
   word-break: keep-all;
 }
 * {
   scrollbar-width: none;
+  overflow-anchor: none;
 }
