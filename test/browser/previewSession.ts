@@ -7,6 +7,7 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
   type CDPSession,
+  type Locator,
   type Page,
 } from 'playwright-core';
 import { createI18n, initializeI18n } from '../../src/data/content/i18n/createI18n';
@@ -28,6 +29,8 @@ export interface OpenApp {
   t: TFunction;
   /** Presses the control whose label contains `name`, preferring an exact match. */
   tap(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void>;
+  /** Presses a control that has no label. */
+  tapElement(element: Locator): Promise<void>;
   openTab(name: TabRootName): Promise<void>;
 }
 
@@ -100,18 +103,19 @@ async function openApp(
   await page.evaluate((tag) => (document.documentElement.lang = tag), locale);
 
   const t = await createTranslator(locale);
+  const tapElement: OpenApp['tapElement'] = async (element) => {
+    await element.click({ delay: pressMs });
+    await setTimeout(pauseMs);
+  };
   const tap: OpenApp['tap'] = async (name, role = 'button') => {
     const matches = page.getByRole(role, { name });
     await matches.first().waitFor();
     // The last match is the topmost one when a sheet is open.
     const exactMatches = page.getByRole(role, { name, exact: true });
-    await ((await exactMatches.count()) > 0 ? exactMatches.last() : matches.first()).click({
-      delay: pressMs,
-    });
-    await setTimeout(pauseMs);
+    await tapElement((await exactMatches.count()) > 0 ? exactMatches.last() : matches.first());
   };
   const openTab: OpenApp['openTab'] = (name) => tap(t(`tabs.${name}`), 'tab');
-  return { page, context, devtools, errors, requestUrls, t, tap, openTab };
+  return { page, context, devtools, errors, requestUrls, t, tap, tapElement, openTab };
 }
 
 /** Serves the output of `npm run build:preview`, with the in-memory API, and launches Chromium. */

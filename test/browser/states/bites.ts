@@ -60,7 +60,7 @@ export const screenStates = [
     async reach(app) {
       await openEditor(app);
       await app.tap(app.t('bites:subjects.pet'), 'radio');
-      await app.page.getByTestId('pet-diagram').click();
+      await app.tapElement(app.page.getByTestId('pet-diagram'));
     },
   },
   {
@@ -85,7 +85,7 @@ export const screenStates = [
     options: device,
     async reach(app) {
       await openEditor(app);
-      await app.page.getByTestId('body-diagram-back').click();
+      await app.tapElement(app.page.getByTestId('body-diagram-back'));
       await app.tap(app.t('actions.back'));
     },
   },

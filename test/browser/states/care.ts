@@ -9,11 +9,11 @@ async function openBiteLink({ t, tap, openTab }, labelKey, biteName = t('bites:l
   await tap(t(`care:${labelKey}`));
 }
 
-async function logBite({ page, t, tap, openTab }, isPet = false) {
+async function logBite({ page, t, tap, tapElement, openTab }, isPet = false) {
   await openTab('Bites');
   await tap(t('bites:list.add'));
   if (isPet) await tap(t('bites:subjects.pet'), 'radio');
-  await page.getByTestId(isPet ? 'pet-diagram' : 'body-diagram-front').click();
+  await tapElement(page.getByTestId(isPet ? 'pet-diagram' : 'body-diagram-front'));
   await tap(t('actions.save'));
   await page.getByText(t('care:aftercare.saved'), { exact: true }).waitFor();
 }
@@ -55,7 +55,7 @@ export const screenStates = [
     options: spreading,
     async reach(app) {
       await openBiteLink(app, 'timeline.title');
-      await app.page.getByTestId('comparison-pane').first().click();
+      await app.tapElement(app.page.getByTestId('comparison-pane').first());
     },
   },
   {

@@ -9,7 +9,7 @@ async function openAreaList(app) {
 
 async function selectBusiestArea(app) {
   await openAreaList(app);
-  await app.page.getByRole('dialog').getByRole('button').nth(1).click();
+  await app.tapElement(app.page.getByRole('dialog').getByRole('button').nth(1));
   await app.page.getByRole('dialog').waitFor({ state: 'hidden' });
   await waitForMap(app);
 }
