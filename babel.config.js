@@ -14,6 +14,8 @@ function getApiUrl(isRelease) {
 module.exports = (api) => ({
   presets: ['module:@react-native/babel-preset'],
   plugins: [
+    // The compiler must see the source before any other plugin changes it.
+    'babel-plugin-react-compiler',
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets-core/plugin',
     ['transform-define', { BRACKEN_API_URL: getApiUrl(api.env('production')) }],

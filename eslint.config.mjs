@@ -94,10 +94,16 @@ export default [
     plugins: { 'react-hooks': reactHooks },
     rules: {
       eqeqeq: 'error',
-      'react-hooks/exhaustive-deps': 'error',
-      'react-hooks/rules-of-hooks': 'error',
+      ...reactHooks.configs.flat.recommended.rules,
+      // Reports syntax that makes React Compiler skip a component or a hook.
+      'react-hooks/todo': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
+  },
+  {
+    // This hook is not compiled: it writes to a worklet's shared value.
+    files: ['src/components/native/useStillCapture.ts'],
+    rules: { 'react-hooks/immutability': 'off', 'react-hooks/todo': 'off' },
   },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: testFiles, languageOptions: { globals: globals.jest } },

@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTheme } from '../context/ThemeContext';
 import { useHasAcceptedDisclaimer } from '../hooks/useHasAcceptedDisclaimer';
 import type { TabRoutes } from './routes';
@@ -15,7 +15,7 @@ import { useReminderNavigation } from './useReminderNavigation';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const TabNavigator = memo(function TabNavigator(): ReactElement {
+function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -28,7 +28,7 @@ const TabNavigator = memo(function TabNavigator(): ReactElement {
       ))}
     </Tabs.Navigator>
   );
-});
+}
 
 /** Counts the returns to the first-launch state, which "Delete everything" causes. */
 function useResetCount(): number {
@@ -46,14 +46,11 @@ export function AppNavigator(): ReactElement {
   const resetCount = useResetCount();
   useReminderNavigation(navigation);
 
-  const navigationTheme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: isDark,
-      colors: { ...DefaultTheme.colors, background: colors.background },
-    }),
-    [colors, isDark],
-  );
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
 
   return (
     <NavigationContainer

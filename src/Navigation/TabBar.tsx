@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, useCallback, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
@@ -53,15 +53,14 @@ const TabButton = memo(function TabButton({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useTheme();
   const hasAcceptedDisclaimer = useHasAcceptedDisclaimer();
-  const selectTab = useCallback(
-    (index: number) => {
-      const route = navigation.getState().routes[index];
-      if (!route) return;
-      navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-      if (index !== navigation.getState().index) navigation.navigate(route.name);
-    },
-    [navigation],
-  );
+
+  function selectTab(index: number): void {
+    const route = navigation.getState().routes[index];
+    if (!route) return;
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (index !== navigation.getState().index) navigation.navigate(route.name);
+  }
+
   if (!hasAcceptedDisclaimer) return <View style={{ height: insets.bottom }} />;
 
   const barStyle = {

@@ -35,7 +35,7 @@ export function ListRow({
   subtitle,
   icon,
   tone,
-  leading = icon && <IconCircle name={icon} tone={tone} />,
+  leading,
   onPress,
   role = 'button',
   isSelected = false,
@@ -44,7 +44,7 @@ export function ListRow({
   const textWidth = contentWidth - 2 * spacing.lg - (onPress ? TRAILING_WIDTH : 0);
   const content = (
     <>
-      {!isLargeText && leading}
+      {!isLargeText && (leading ?? (icon && <IconCircle name={icon} tone={tone} />))}
       <View style={styles.texts}>
         <Text
           variant={role === 'radio' && !isSelected ? 'body' : 'bodyStrong'}

@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import type { Language } from '../data/content/i18n/localeIndex';
 import { FALLBACK_LANGUAGE } from '../data/content/i18n/resolveLanguage';
@@ -46,10 +46,7 @@ interface ThemeProviderProps {
 export function ThemeProvider({ language, fontScale, children }: ThemeProviderProps): ReactElement {
   const isDark = useColorScheme() === 'dark';
   const { width } = useWindowDimensions();
-  const theme = useMemo(
-    () => createTheme(isDark, language, fontScale, width),
-    [isDark, language, fontScale, width],
-  );
+  const theme = createTheme(isDark, language, fontScale, width);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

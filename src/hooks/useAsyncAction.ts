@@ -26,10 +26,9 @@ export function useAsyncAction<Arguments extends unknown[]>(
       await action(...values);
     } catch {
       setHasFailed(true);
-    } finally {
-      isRunning.current = false;
-      setIsPending(false);
     }
+    isRunning.current = false;
+    setIsPending(false);
   }
 
   return { run, isPending, hasFailed };

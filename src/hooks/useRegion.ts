@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue } from 'react';
 import type { Region } from '../data/content/contentPack';
 import { selectRegionId } from '../data/regions/regionSelectors';
 import { useContentPack } from './useContentPack';
@@ -9,5 +9,5 @@ export function useRegion(): Region {
   const contentPack = useContentPack();
   // A new region redraws several screens, which must not delay the tap that chose it.
   const regionId = useDeferredValue(useAppSelector(selectRegionId));
-  return useMemo(() => contentPack.getRegion(regionId), [contentPack, regionId]);
+  return contentPack.getRegion(regionId);
 }

@@ -1,4 +1,4 @@
-import { Fragment, useMemo, type ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import type { Bite } from '../../data/bites/bite';
 import { selectBiteById } from '../../data/bites/biteSelectors';
 import { useDeferredWhileCovered } from '../../hooks/useDeferredWhileCovered';
@@ -13,8 +13,5 @@ interface BiteLoaderProps {
 /** Renders a bite's screen while the bite exists. Another `biteId` resets the screen's state. */
 export function BiteLoader({ biteId, children }: BiteLoaderProps): ReactElement {
   const bite = useDeferredWhileCovered(useAppSelector((state) => selectBiteById(state, biteId)));
-  return useMemo(
-    () => (bite ? <Fragment key={bite.id}>{children(bite)}</Fragment> : <MissingBite />),
-    [bite, children],
-  );
+  return bite ? <Fragment key={bite.id}>{children(bite)}</Fragment> : <MissingBite />;
 }

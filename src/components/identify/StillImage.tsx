@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, type ImageProps } from 'react-native';
 import { getUnsavedPhotoUri, type UnsavedPhoto } from '../../data/photos/unsavedPhoto';
@@ -15,10 +15,9 @@ export function StillImage({
   ...imageProps
 }: StillImageProps): ReactElement {
   const { t } = useTranslation('identify');
-  const source = useMemo(() => ({ uri: getUnsavedPhotoUri(photo) }), [photo]);
   return (
     <Image
-      source={source}
+      source={{ uri: getUnsavedPhotoUri(photo) }}
       accessible={!isDecorative}
       aria-hidden={isDecorative}
       aria-label={isDecorative ? undefined : t('result.photo')}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
@@ -10,10 +10,7 @@ interface GenusFilterProps {
   onChange(genus?: Genus): void;
 }
 
-export const GenusFilter = memo(function GenusFilter({
-  genus,
-  onChange,
-}: GenusFilterProps): ReactElement {
+export function GenusFilter({ genus, onChange }: GenusFilterProps): ReactElement {
   const { t } = useTranslation('map');
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
@@ -31,7 +28,7 @@ export const GenusFilter = memo(function GenusFilter({
       </View>
     </ScrollView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, alignSelf: 'center', maxWidth: '100%' },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COUNT_BAND_LABELS, COUNT_BANDS } from '../../data/sightings/map/mapCells';
@@ -6,7 +6,7 @@ import { spacing } from '../../data/theme/layout';
 import { Text } from '../Text';
 import { CountMarker } from './CountMarker';
 
-export const MapLegend = memo(function MapLegend(): ReactElement {
+export function MapLegend(): ReactElement {
   const { t } = useTranslation('map');
   return (
     <View accessible style={styles.legend}>
@@ -23,7 +23,7 @@ export const MapLegend = memo(function MapLegend(): ReactElement {
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },

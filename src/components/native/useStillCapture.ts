@@ -37,6 +37,8 @@ interface PendingCapture {
 
 /** Takes a still from the frame stream, because `takePhoto` and `takeSnapshot` write a file. */
 export function useStillCapture(): StillCapture {
+  // The worklets plugin must find the frame processor as it is written.
+  'use no memo';
   const { resize } = useResizePlugin();
   // The requested GuideLayout as JSON, or ''. A shared object would be a proxy that changes in place.
   const request = useSharedValue('');

@@ -5,6 +5,7 @@ import { addDays, countDaysBetween, type CalendarDate } from '../../data/dates/c
 import { selectToday } from '../../data/device/deviceSlice';
 import { MAX_REPORT_AGE_DAYS } from '../../data/sightings/contract/limits';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
 import { useAppSelector } from '../../hooks/useStore';
 import { Chip, ChipGroup } from '../Chip';
 
@@ -15,13 +16,13 @@ interface ReportDateFieldProps {
 
 export function ReportDateField({ date, onChange }: ReportDateFieldProps): ReactElement {
   const { t } = useTranslation('map');
-  const { clock, DateTimePicker } = useServices();
+  const { DateTimePicker } = useServices();
   const { formatDate } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const today = useAppSelector(selectToday);
   const yesterday = addDays(today, -1);
   const isOtherDate = date !== today && date !== yesterday;
-  const now = clock.getNow();
+  const now = useNow();
   return (
     <>
       <ChipGroup>

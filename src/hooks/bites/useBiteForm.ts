@@ -10,6 +10,7 @@ import {
 import { stagedTickChanged } from '../../data/bites/bitesSlice';
 import { saveBite } from '../../data/bites/biteThunks';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
+import { useNow } from '../useNow';
 import { useAppDispatch, useAppSelector } from '../useStore';
 
 interface BiteFormOptions {
@@ -64,7 +65,7 @@ export function useBiteForm({
     onSaved(details.id);
   });
 
-  const errors = findDraftErrors(draft, clock.getNow());
+  const errors = findDraftErrors(draft, useNow());
   return {
     draft,
     errors: { ...errors, location: isRefused ? errors.location : undefined },

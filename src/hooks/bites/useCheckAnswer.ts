@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import type { CheckAnswer } from '../../data/bites/checks';
 import { answerCheck } from '../../data/bites/checkThunks';
 import type { CalendarDate } from '../../data/dates/calendarDate';
@@ -15,19 +15,16 @@ export function useCheckAnswer(biteId: string, date: CalendarDate): CheckAnswerA
   const dispatch = useAppDispatch();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const submitAnswer = useCallback(
-    async (answer: CheckAnswer) => {
-      setHasFailed(false);
-      try {
-        await dispatch(answerCheck(biteId, date, answer));
-        return true;
-      } catch {
-        setHasFailed(true);
-        return false;
-      }
-    },
-    [biteId, date, dispatch],
-  );
+  async function submitAnswer(answer: CheckAnswer): Promise<boolean> {
+    setHasFailed(false);
+    try {
+      await dispatch(answerCheck(biteId, date, answer));
+      return true;
+    } catch {
+      setHasFailed(true);
+      return false;
+    }
+  }
 
   return { submitAnswer, hasFailed };
 }

@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../context/ServicesContext';
 import type { Bite } from '../../data/bites/bite';
@@ -34,11 +34,8 @@ export function useBiteSummary(bite: Bite): BiteSummaryState {
   const uses24HourClock = useAppSelector(selectUses24HourClock);
   const widthUnit = useAppSelector(selectWidthUnit);
   const today = useAppSelector(selectToday);
-  const options = useMemo(
-    () => ({ i18n, locale, uses24HourClock, widthUnit, today }),
-    [i18n, locale, uses24HourClock, widthUnit, today],
-  );
-  const summary = useMemo(() => createBiteSummary(bite, options), [bite, options]);
+  const options = { i18n, locale, uses24HourClock, widthUnit, today };
+  const summary = createBiteSummary(bite, options);
   const share = useAsyncAction(({ includesPhotos }: { includesPhotos: boolean }) =>
     shareSummary(services, bite, { ...options, includesPhotos }),
   );

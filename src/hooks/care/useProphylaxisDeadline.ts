@@ -2,6 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { Bite } from '../../data/bites/bite';
 import { getProphylaxisDeadline } from '../../data/care/prophylaxis';
+import { useNow } from '../useNow';
 import { useOnResume } from '../useOnResume';
 
 const EXPIRY_MARGIN_MS = 1000;
@@ -10,7 +11,7 @@ const EXPIRY_MARGIN_MS = 1000;
 export function useProphylaxisDeadline(bite: Bite): string | null {
   const { clock } = useServices();
   const [refreshCount, refresh] = useReducer((count: number) => count + 1, 0);
-  const deadline = getProphylaxisDeadline(bite, clock.getNow());
+  const deadline = getProphylaxisDeadline(bite, useNow());
 
   useOnResume(refresh);
   useEffect(() => {

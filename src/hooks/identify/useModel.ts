@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { RunModel } from '../../data/identification/pipeline/model';
 
@@ -9,15 +9,15 @@ export type ModelState =
 export function useModel(): { model: ModelState; reloadModel(): void } {
   const { classifier } = useServices();
   const [model, setModel] = useState<ModelState>({ status: 'loading' });
+  const isLoading = model.status === 'loading';
 
-  const reloadModel = useCallback(() => {
-    setModel({ status: 'loading' });
+  useEffect(() => {
+    if (!isLoading) return;
     classifier.loadModel().then(
       (runModel) => setModel({ status: 'ready', runModel }),
       () => setModel({ status: 'failed' }),
     );
-  }, [classifier]);
-  useEffect(reloadModel, [reloadModel]);
+  }, [classifier, isLoading]);
 
-  return { model, reloadModel };
+  return { model, reloadModel: () => setModel({ status: 'loading' }) };
 }

@@ -54,10 +54,10 @@ export function useMapController(initialCamera: MapCamera): MapController {
       // Equal towns must not cause a render, which could redraw the map and report them again.
       if (JSON.stringify(visibleTowns) !== JSON.stringify(towns)) setTowns(visibleTowns);
     },
-    zoomBy(zoomDelta, centre = viewport?.centre) {
-      if (!viewport || !centre) return;
+    zoomBy(zoomDelta, centre) {
+      if (!viewport) return;
       const zoom = Math.min(Math.max(viewport.zoom + zoomDelta, MIN_ZOOM), MAX_ZOOM);
-      setCamera(createCamera(centre, zoom));
+      setCamera(createCamera(centre ?? viewport.centre, zoom));
     },
     describePosition(position) {
       const town = findNearest(towns, position);

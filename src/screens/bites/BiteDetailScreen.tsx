@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { BiteLoader } from '../../components/bites/BiteLoader';
 import { DeleteBiteSheet } from '../../components/bites/DeleteBiteSheet';
 import type { ScreenProps } from '../../Navigation/routes';
@@ -7,11 +7,10 @@ import { BiteWatch } from './watch/BiteWatch';
 export function BiteDetailScreen({ navigation, route }: ScreenProps<'BiteDetail'>): ReactElement {
   const { biteId } = route.params;
   const [isDeleting, setIsDeleting] = useState(false);
-  const openDeleteSheet = useCallback(() => setIsDeleting(true), []);
   return (
     <>
       <BiteLoader biteId={biteId}>
-        {(bite) => <BiteWatch bite={bite} onDelete={openDeleteSheet} />}
+        {(bite) => <BiteWatch bite={bite} onDelete={() => setIsDeleting(true)} />}
       </BiteLoader>
       <DeleteBiteSheet
         biteId={biteId}

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ReminderNotice } from '../../components/bites/ReminderNotice';
@@ -30,21 +30,14 @@ interface BiteListProps {
   navigation: AppNavigation;
 }
 
-const BiteList = memo(function BiteList({
-  bites,
-  isLoading,
-  navigation,
-}: BiteListProps): ReactElement {
+function BiteList({ bites, isLoading, navigation }: BiteListProps): ReactElement {
   const { t } = useTranslation('bites');
   const today = useAppSelector(selectToday);
-  const items = useMemo(() => createListItems(bites, today), [bites, today]);
+  const items = createListItems(bites, today);
 
   const openEditor = (): void => navigation.navigate('BiteEditor');
   const openRemovalGuide = (): void => navigation.navigate('RemovalGuide');
-  const openBite = useCallback(
-    (biteId: string) => navigation.navigate('BiteDetail', { biteId }),
-    [navigation],
-  );
+  const openBite = (biteId: string): void => navigation.navigate('BiteDetail', { biteId });
 
   function renderItem({ item }: { item: BiteListItem }): ReactElement {
     switch (item.type) {
@@ -119,7 +112,7 @@ const BiteList = memo(function BiteList({
       />
     </Screen>
   );
-});
+}
 
 export function BitesScreen({ navigation }: ScreenProps<'Bites'>): ReactElement {
   const bites = useDeferredWhileCovered(useAppSelector(selectAllBites));

@@ -11,6 +11,7 @@ import {
   type CalendarDate,
 } from '../../data/dates/calendarDate';
 import { useEntryHeading } from '../../hooks/care/useEntryHeading';
+import { useNow } from '../../hooks/useNow';
 
 interface ObservationDateFieldProps {
   bite: DatedBite;
@@ -25,10 +26,10 @@ export function ObservationDateField({
   onChange,
 }: ObservationDateFieldProps): ReactElement {
   const { t } = useTranslation('care');
-  const { clock, DateTimePicker } = useServices();
+  const { DateTimePicker } = useServices();
   const getHeading = useEntryHeading();
   const [isPicking, setIsPicking] = useState(false);
-  const noon = clock.getNow().startOf('day').set({ hour: 12 });
+  const noon = useNow().startOf('day').set({ hour: 12 });
   const today = noon.toISODate();
   const getNoonOf = (day: CalendarDate): typeof noon =>
     noon.plus({ days: countDaysBetween(today, day) });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BitePhoto } from '../../components/bites/BitePhoto';
 import { Card } from '../../components/Card';
@@ -105,11 +105,7 @@ function EntryBlock({ heading, width, note, photo }: SummaryEntry): ReactElement
   );
 }
 
-export const SummaryDocument = memo(function SummaryDocument({
-  summary,
-}: {
-  summary: BiteSummary;
-}): ReactElement {
+export function SummaryDocument({ summary }: { summary: BiteSummary }): ReactElement {
   return (
     <>
       <Card>
@@ -148,7 +144,7 @@ export const SummaryDocument = memo(function SummaryDocument({
       <Footnote text={summary.disclaimer} />
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { EmptyStateIllustration } from '../../components/illustrations/EmptyStateIllustration';
@@ -12,11 +12,7 @@ import { PhotoComparison } from './PhotoComparison';
 import { TimelineRow } from './TimelineRow';
 
 /** Two photos side by side, then every entry in order. */
-export const TimelineEntries = memo(function TimelineEntries({
-  bite,
-}: {
-  bite: Bite;
-}): ReactElement {
+export function TimelineEntries({ bite }: { bite: Bite }): ReactElement {
   const { t } = useTranslation('care');
   const navigation = useNavigation<AppNavigation>();
   const biteId = bite.id;
@@ -52,4 +48,4 @@ export const TimelineEntries = memo(function TimelineEntries({
       )}
     </>
   );
-});
+}

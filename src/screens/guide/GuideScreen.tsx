@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -8,11 +8,10 @@ import { ListRow } from '../../components/ListRow';
 import { screenStyles } from '../../components/Screen';
 import { UnreadableDataNotice } from '../../components/UnreadableDataNotice';
 import { useTheme } from '../../context/ThemeContext';
-import type { Region } from '../../data/content/contentPack';
 import { selectToday } from '../../data/device/deviceSlice';
 import { useRegion } from '../../hooks/useRegion';
 import { useAppSelector } from '../../hooks/useStore';
-import type { AppNavigation, ScreenProps } from '../../Navigation/routes';
+import type { ScreenProps } from '../../Navigation/routes';
 import { ActivityCard } from './ActivityCard';
 import { ActivityHeadline } from './ActivityHeadline';
 import { GuideToolbar } from './GuideToolbar';
@@ -23,15 +22,8 @@ const HERO_HEIGHT = 260;
 /** In a shorter window, or with larger text, the year would push first aid below the fold. */
 const MIN_HEIGHT_FOR_YEAR_FIRST = 700;
 
-interface RegionGuideProps {
-  region: Region;
-  navigation: AppNavigation;
-}
-
-const RegionGuide = memo(function RegionGuide({
-  region,
-  navigation,
-}: RegionGuideProps): ReactElement {
+export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement {
+  const region = useRegion();
   const { t } = useTranslation('guide');
   const { fontScale } = useTheme();
   const isFirstAidOnTop = useWindowDimensions().height / fontScale < MIN_HEIGHT_FOR_YEAR_FIRST;
@@ -72,8 +64,4 @@ const RegionGuide = memo(function RegionGuide({
       </View>
     </HeroScreen>
   );
-});
-
-export function GuideScreen({ navigation }: ScreenProps<'Guide'>): ReactElement {
-  return <RegionGuide region={useRegion()} navigation={navigation} />;
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { WarningSignsCard } from '../../components/guide/WarningSignsCard';
 import type { Region } from '../../data/content/contentPack';
 import type { AppNavigation } from '../../Navigation/routes';
@@ -14,10 +14,7 @@ interface RegionNotesProps {
 }
 
 /** The Guide below the fold. */
-export const RegionNotes = memo(function RegionNotes({
-  region,
-  navigation,
-}: RegionNotesProps): ReactElement {
+export function RegionNotes({ region, navigation }: RegionNotesProps): ReactElement {
   return (
     <>
       <SpeciesCarousel
@@ -34,4 +31,4 @@ export const RegionNotes = memo(function RegionNotes({
       <HealthServiceLinks region={region} />
     </>
   );
-});
+}

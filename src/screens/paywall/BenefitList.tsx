@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconCircle } from '../../components/IconCircle';
@@ -13,7 +13,7 @@ const benefits = [
   { id: 'map', icon: 'map-outline' },
 ] as const;
 
-export const BenefitList = memo(function BenefitList(): ReactElement {
+export function BenefitList(): ReactElement {
   const { t } = useTranslation('paywall');
   const { isLargeText } = useTheme();
   return (
@@ -26,7 +26,7 @@ export const BenefitList = memo(function BenefitList(): ReactElement {
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   list: { gap: spacing.sm, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },

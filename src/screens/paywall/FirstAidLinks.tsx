@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { AppNavigation } from '../../Navigation/routes';
 
-export const FirstAidLinks = memo(function FirstAidLinks(): ReactElement {
+export function FirstAidLinks(): ReactElement {
   const { t } = useTranslation('paywall');
   const navigation = useNavigation<AppNavigation>();
   return (
@@ -25,4 +25,4 @@ export const FirstAidLinks = memo(function FirstAidLinks(): ReactElement {
       />
     </ListGroup>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BiteRow } from '../../components/bites/BiteRow';
@@ -13,7 +13,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { AppNavigation } from '../../Navigation/routes';
 
 /** A 7-day trial ends inside a 30-day watch, so running watches come before the offer. */
-export const RunningWatches = memo(function RunningWatches(): ReactElement | null {
+export function RunningWatches(): ReactElement | null {
   const { t } = useTranslation(['paywall', 'settings']);
   const navigation = useNavigation<AppNavigation>();
   const bites = useAppSelector(selectActiveBites);
@@ -41,7 +41,7 @@ export const RunningWatches = memo(function RunningWatches(): ReactElement | nul
       <SectionHeading title={t('settings:premium.title')} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },

@@ -6,6 +6,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
 import { useServices } from '../../../context/ServicesContext';
 import { useFormatters } from '../../../hooks/useFormatters';
+import { useNow } from '../../../hooks/useNow';
 
 type PickerMode = 'date' | 'time';
 
@@ -21,12 +22,12 @@ interface DateTimeFieldProps {
 
 export function DateTimeField({ label, value, error, onChange }: DateTimeFieldProps): ReactElement {
   const { t } = useTranslation('bites');
-  const { clock, DateTimePicker } = useServices();
+  const { DateTimePicker } = useServices();
   const { formatDate, formatTime } = useFormatters();
   const [mode, setMode] = useState<PickerMode>('date');
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const texts = { date: formatDate(value.toISODate(), 'full'), time: formatTime(value.toISO()) };
-  const now = clock.getNow().setZone(value.zone) as DateTime<true>;
+  const now = useNow().setZone(value.zone) as DateTime<true>;
 
   function renderButton(buttonMode: PickerMode): ReactElement {
     return (

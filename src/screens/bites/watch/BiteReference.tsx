@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Deferred } from '../../../components/Deferred';
 import { SectionHeading } from '../../../components/SectionHeading';
@@ -13,11 +13,8 @@ interface BiteReferenceProps {
   status: WatchStatus;
 }
 
-/** The links and facts below the check. It is memoized, so that an answer can render without it. */
-export const BiteReference = memo(function BiteReference({
-  bite,
-  status,
-}: BiteReferenceProps): ReactElement {
+/** The links and facts below the check. */
+export function BiteReference({ bite, status }: BiteReferenceProps): ReactElement {
   const { t } = useTranslation('bites');
   return (
     <>
@@ -31,4 +28,4 @@ export const BiteReference = memo(function BiteReference({
       </Deferred>
     </>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReminderNotice } from '../../../components/bites/ReminderNotice';
 import { Button } from '../../../components/Button';
@@ -47,7 +47,7 @@ function EditButton({ onPress }: { onPress(): void }): ReactElement {
   );
 }
 
-export const BiteWatch = memo(function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
+export function BiteWatch({ bite, onDelete }: BiteWatchProps): ReactElement {
   const { t } = useTranslation('bites');
   const navigation = useNavigation<AppNavigation>();
   const title = useBiteTitle(bite);
@@ -134,4 +134,4 @@ export const BiteWatch = memo(function BiteWatch({ bite, onDelete }: BiteWatchPr
       </Deferred>
     </Screen>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
@@ -24,7 +24,7 @@ const COLUMN_COUNT = 10;
 const CELL_GAP = 5;
 
 /** The grid is hidden from screen readers: the day-by-day list that it opens is its equivalent. */
-export const WatchOverview = memo(function WatchOverview({ bite }: { bite: Bite }): ReactElement {
+export function WatchOverview({ bite }: { bite: Bite }): ReactElement {
   const { t } = useTranslation('bites');
   const navigation = useNavigation<AppNavigation>();
   const openDays = (): void => navigation.navigate('BiteDays', { biteId: bite.id });
@@ -93,7 +93,7 @@ export const WatchOverview = memo(function WatchOverview({ bite }: { bite: Bite 
       </Touchable>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: 0 },
