@@ -106,6 +106,10 @@ export default [
     rules: { 'react-hooks/immutability': 'off', 'react-hooks/todo': 'off' },
   },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  {
+    files: ['tools/benchmarks/observeTaps.js'],
+    languageOptions: { globals: { ...globals.browser, reportTap: 'readonly' } },
+  },
   { files: testFiles, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],
