@@ -28,6 +28,14 @@ archiveProtocol.add(
 );
 addProtocol('pmtiles', archiveProtocol.tile);
 
+function fitToContainer(map: MapLibreMap): void {
+  const { clientWidth, clientHeight } = map.getContainer();
+  const canvas = map.getCanvas();
+  // A hidden container and its canvas both have a size of zero.
+  if (clientWidth !== canvas.clientWidth || clientHeight !== canvas.clientHeight)
+    map.resize().redraw();
+}
+
 /** The browser's MapLibre, with the same style, overlay and archive as the phone's. */
 export function PreviewMapView(props: MapViewProps): ReactElement {
   const { mapStyle, overlay, overlayLayers, camera } = props;
@@ -50,6 +58,8 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
       attributionControl: false,
       dragRotate: false,
       keyboard: false,
+      // MapLibre's own observer would redraw a map that is hidden or unmounted.
+      trackResize: false,
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
     });
@@ -76,8 +86,13 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
     // Browser tests wait for this attribute.
     map.on('idle', () => map.getContainer().toggleAttribute('data-idle', true));
     map.on('render', () => map.getContainer().toggleAttribute('data-idle', false));
+    const resizeObserver = new ResizeObserver(() => fitToContainer(map));
+    resizeObserver.observe(map.getContainer());
     // Releasing the WebGL context is slow. A phone does it on another thread.
-    return () => void setTimeout(() => map.remove());
+    return () => {
+      resizeObserver.disconnect();
+      setTimeout(() => map.remove());
+    };
   }, []);
 
   useEffect(() => {
