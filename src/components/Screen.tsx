@@ -34,7 +34,6 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const content = <Deferred>{children}</Deferred>;
   return (
     // Android needs the padding too: an edge-to-edge window is not resized for the keyboard.
     <KeyboardAvoidingView
@@ -42,21 +41,23 @@ export function Screen({
       style={[styles.screen, { paddingTop: insets.top, backgroundColor: colors.background }]}
     >
       {header}
-      {isScrollable ? (
-        <ScrollView
-          ref={scrollRef}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={screenStyles.content}
-          {...scrollProps}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={styles.screen}>{content}</View>
-      )}
-      {footer ? (
-        <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
-      ) : null}
+      <Deferred>
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={screenStyles.content}
+            {...scrollProps}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.screen}>{children}</View>
+        )}
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.border }]}>{footer}</View>
+        ) : null}
+      </Deferred>
     </KeyboardAvoidingView>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { startTransition, useCallback, useEffect, useState } from 'react';
 import { useServices } from '../context/ServicesContext';
 import type { PermissionKind, PermissionStatus } from '../data/services';
 import { useOnResume } from './useOnResume';
@@ -26,9 +26,15 @@ export function usePermission(kind: PermissionKind): PermissionState {
   useEffect(refreshStatus, [refreshStatus]);
   useOnResume(refreshStatus);
 
+  async function requestPermission(): Promise<void> {
+    const requestedStatus = await permissions.requestPermission(kind);
+    // A grant can replace the whole screen, which must not block input.
+    startTransition(() => setStatus(requestedStatus));
+  }
+
   return {
     status,
-    requestPermission: async () => setStatus(await permissions.requestPermission(kind)),
+    requestPermission,
     openSettings: () => permissions.openSettings(),
   };
 }

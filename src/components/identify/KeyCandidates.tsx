@@ -5,7 +5,6 @@ import { useTheme } from '../../context/ThemeContext';
 import type { UnsavedPhoto } from '../../data/photos/unsavedPhoto';
 import { GENERA, type Genus } from '../../data/sightings/contract/genera';
 import { radius, spacing } from '../../data/theme/layout';
-import { Deferred } from '../Deferred';
 import { IconCircle } from '../IconCircle';
 import { TickThumbnail } from '../TickThumbnail';
 import { Touchable } from '../Touchable';
@@ -60,9 +59,7 @@ export function KeyCandidates({ genera, photo }: KeyCandidatesProps): ReactEleme
               !genera.includes(genus) && styles.excluded,
             ]}
           >
-            <Deferred>
-              <TickThumbnail genus={genus} size={tileSide} />
-            </Deferred>
+            <TickThumbnail genus={genus} size={tileSide} />
           </View>
         ))}
       </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { selectReportQueue } from '../../data/sightings/sightingsSlice';
 import { useAppSelector } from '../../hooks/useStore';
 import { DroppedReportNotice } from './DroppedReportNotice';
@@ -6,7 +6,8 @@ import { WaitingReports } from './WaitingReports';
 
 /** The reports that were dropped, and those that wait to be sent. */
 export function ReportQueueNotices(): ReactElement {
-  const { dropped, pending } = useAppSelector(selectReportQueue);
+  // The queue usually changes behind the report sheet.
+  const { dropped, pending } = useDeferredValue(useAppSelector(selectReportQueue));
   return (
     <>
       {dropped.map((report) => (

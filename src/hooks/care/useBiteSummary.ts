@@ -11,13 +11,13 @@ import {
   selectToday,
   selectUses24HourClock,
 } from '../../data/device/deviceSlice';
-import { createBiteSummary, type BiteSummary } from '../../data/summary/biteSummary';
+import type { SummaryOptions } from '../../data/summary/biteSummary';
 import { shareSummary } from '../../data/summary/shareSummary';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useAppSelector } from '../useStore';
 
 interface BiteSummaryState {
-  summary: BiteSummary;
+  options: SummaryOptions;
   language: Language;
   /** Changes the summary's language, and leaves the app's as it is. */
   changeLanguage(language: Language): Promise<void>;
@@ -35,7 +35,6 @@ export function useBiteSummary(bite: Bite): BiteSummaryState {
   const widthUnit = useAppSelector(selectWidthUnit);
   const today = useAppSelector(selectToday);
   const options = { i18n, locale, uses24HourClock, widthUnit, today };
-  const summary = createBiteSummary(bite, options);
   const share = useAsyncAction(({ includesPhotos }: { includesPhotos: boolean }) =>
     shareSummary(services, bite, { ...options, includesPhotos }),
   );
@@ -45,5 +44,5 @@ export function useBiteSummary(bite: Bite): BiteSummaryState {
     startTransition(() => setChosenLanguage(nextLanguage));
   }
 
-  return { summary, language, changeLanguage, share };
+  return { options, language, changeLanguage, share };
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { CalendarDate } from '../../data/dates/calendarDate';
 import { selectToday } from '../../data/device/deviceSlice';
@@ -48,6 +48,9 @@ export function useReportDraft(): ReportDraft {
   const [genus, setGenus] = useState<Genus>();
   const [cell, setCell] = useState<GridCell>();
   const [isLocating, setIsLocating] = useState(false);
+  const [reportId, setReportId] = useState<string>();
+  // Unmounting the map is slow, so the button's spinner stays until the outcome has been rendered.
+  const shownReportId = useDeferredValue(reportId);
   const locationRequestId = useRef(0);
   const date = chosenDate ?? today;
 
@@ -68,12 +71,16 @@ export function useReportDraft(): ReportDraft {
 
   const submission = useAsyncAction(async () => {
     if (!cell) return;
-    const reportId = await dispatch(submitReport(createReport(cell.centre, date, genus)));
-    setStep({ name: 'submitted', reportId });
+    setReportId(await dispatch(submitReport(createReport(cell.centre, date, genus))));
   });
 
+  function getShownStep(): ReportStep {
+    if (shownReportId) return { name: 'submitted', reportId: shownReportId };
+    return isLimitReached ? { name: 'limitReached' } : step;
+  }
+
   return {
-    step: isLimitReached ? { name: 'limitReached' } : step,
+    step: getShownStep(),
     date,
     isDateValid: isReportDateValid(date, today),
     genus,
@@ -84,6 +91,6 @@ export function useReportDraft(): ReportDraft {
     setCell,
     showStep,
     locate,
-    submission,
+    submission: { ...submission, isPending: submission.isPending || reportId !== undefined },
   };
 }

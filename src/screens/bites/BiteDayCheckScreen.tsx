@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BiteLoader } from '../../components/bites/BiteLoader';
@@ -29,7 +29,9 @@ function DayCheck({ bite, date }: { bite: Bite; date: CalendarDate }): ReactElem
   const title = useBiteTitle(bite);
   const { submitAnswer, hasFailed } = useCheckAnswer(bite.id, date);
   const scroll = useSeekCareScroll(false);
-  const check = findCheck(bite, date);
+  // An answer draws its tile and the footer first.
+  const deferredBite = useDeferredValue(bite);
+  const check = findCheck(deferredBite, date);
   const hasSymptoms = check !== undefined && check.symptoms.length > 0;
   const dateText = formatDate(date, 'weekday');
   const dayText = t('watch.dayNumber', { day: getDayNumber(bite, date) });
@@ -55,7 +57,7 @@ function DayCheck({ bite, date }: { bite: Bite; date: CalendarDate }): ReactElem
       </View>
       <SymptomChecklist bite={bite} date={date} onAnswer={submitAnswer} />
       {hasSymptoms && (
-        <SeekCareCard bite={bite} checks={[check]} onLayout={scroll.handleCardLayout} />
+        <SeekCareCard bite={deferredBite} checks={[check]} onLayout={scroll.handleCardLayout} />
       )}
       <Card isFlush>
         <ListRow

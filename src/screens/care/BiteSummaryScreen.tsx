@@ -21,7 +21,7 @@ import { SummaryDocument } from './SummaryDocument';
 function Summary({ bite }: { bite: Bite }): ReactElement {
   const { t } = useTranslation('care');
   const { fontScale, isLargeText } = useTheme();
-  const { summary, language, changeLanguage, share } = useBiteSummary(bite);
+  const { options, language, changeLanguage, share } = useBiteSummary(bite);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const hasPhotos = getPhotoFileNames(bite).length > 0;
   const title = bite.subject.kind === 'pet' ? t('summary.petTitle') : t('summary.personTitle');
@@ -65,7 +65,7 @@ function Summary({ bite }: { bite: Bite }): ReactElement {
   return (
     <Screen header={<ScreenHeader title={title} action={languageAction} />} footer={footer}>
       <ThemeProvider language={language} fontScale={fontScale}>
-        <SummaryDocument summary={summary} />
+        <SummaryDocument bite={bite} options={options} />
       </ThemeProvider>
       {hasPhotos && (
         <Button

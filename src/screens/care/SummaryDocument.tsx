@@ -10,8 +10,15 @@ import { Notice } from '../../components/Notice';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
+import type { Bite } from '../../data/bites/bite';
 import type { DayStatus } from '../../data/bites/watch';
-import type { BiteSummary, SummaryEntry, SummaryFact } from '../../data/summary/biteSummary';
+import {
+  createBiteSummary,
+  type BiteSummary,
+  type SummaryEntry,
+  type SummaryFact,
+  type SummaryOptions,
+} from '../../data/summary/biteSummary';
 import type { ColorName } from '../../data/theme/colors';
 import { NARROW_CONTENT_WIDTH, spacing } from '../../data/theme/layout';
 
@@ -105,7 +112,13 @@ function EntryBlock({ heading, width, note, photo }: SummaryEntry): ReactElement
   );
 }
 
-export function SummaryDocument({ summary }: { summary: BiteSummary }): ReactElement {
+interface SummaryDocumentProps {
+  bite: Bite;
+  options: SummaryOptions;
+}
+
+export function SummaryDocument({ bite, options }: SummaryDocumentProps): ReactElement {
+  const summary = createBiteSummary(bite, options);
   return (
     <>
       <Card>

@@ -1,4 +1,4 @@
-import { Fragment, useState, type ReactElement } from 'react';
+import { Fragment, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -45,10 +45,16 @@ export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>):
   const { t } = useTranslation('guide');
   const dispatch = useAppDispatch();
   const store = useAppStore();
+  const [isSaved, setIsSaved] = useState(false);
   const choose = useAsyncAction(async (choice: RegionId | 'auto') => {
     await dispatch(chooseRegion(choice));
-    navigation.goBack();
+    setIsSaved(true);
   });
+  // The screen below renders its region in the background. Leaving earlier would show the old one.
+  const canLeave = useDeferredValue(isSaved);
+  useEffect(() => {
+    if (canLeave) navigation.goBack();
+  }, [canLeave, navigation]);
   // Read once, so that the rows do not move while the screen is open.
   const [shownContinent] = useState(() => REGIONS[selectRegionId(store.getState())].continent);
   const continents = shownContinent === 'other' ? CONTINENTS : [shownContinent, ...CONTINENTS];

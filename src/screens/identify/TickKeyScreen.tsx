@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
@@ -19,6 +19,8 @@ export function TickKeyScreen({ navigation, route }: ScreenProps<'TickKey'>): Re
   const photo = route.params?.photo;
   const question = KEY_QUESTIONS[answers.length];
   const matches = matchGenera(answers);
+  // An answer draws the next question first.
+  const candidates = matchGenera(useDeferredValue(answers)).genera;
 
   function changeAnswers(nextAnswers: KeyAnswer[]): void {
     setAnswers(nextAnswers);
@@ -27,7 +29,7 @@ export function TickKeyScreen({ navigation, route }: ScreenProps<'TickKey'>): Re
 
   return (
     <Screen header={<ScreenHeader title={t('actions.compare')} />} scrollRef={scrollRef}>
-      <KeyCandidates genera={matches.genera} photo={photo} />
+      <KeyCandidates genera={candidates} photo={photo} />
       {question ? (
         <KeyQuestionView
           question={question}

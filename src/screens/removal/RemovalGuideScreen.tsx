@@ -13,16 +13,16 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../data/theme/layout';
 import { useContentPack } from '../../hooks/useContentPack';
 import { useCurrentCountry } from '../../hooks/useCurrentCountry';
-import type { ScreenProps } from '../../Navigation/routes';
+import type { AppNavigation, ScreenProps } from '../../Navigation/routes';
 import { AvoidList } from './AvoidList';
 import { RemovalStepCard } from './RemovalStepCard';
 
-export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>): ReactElement {
+function RemovalGuide({ navigation }: { navigation: AppNavigation }): ReactElement {
   const { t } = useTranslation('guide');
   const country = useCurrentCountry();
   const { introduction, caution, steps, avoid } = useContentPack().getRemovalGuide(country);
   return (
-    <Screen header={<ScreenHeader title={t('removal.title')} />}>
+    <>
       <CurrentCountryCard />
       <View style={styles.introduction}>
         <Text role="heading" variant="title">
@@ -51,6 +51,15 @@ export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>):
         onPress={() => navigation.navigate('BiteEditor')}
       />
       <Footnote text={t('removal.petNote')} />
+    </>
+  );
+}
+
+export function RemovalGuideScreen({ navigation }: ScreenProps<'RemovalGuide'>): ReactElement {
+  const { t } = useTranslation('guide');
+  return (
+    <Screen header={<ScreenHeader title={t('removal.title')} />}>
+      <RemovalGuide navigation={navigation} />
     </Screen>
   );
 }

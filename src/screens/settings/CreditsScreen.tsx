@@ -30,6 +30,8 @@ function CreditList({ credits, onOpen }: CreditListProps): ReactElement {
       ]}
       keyExtractor={({ name }) => name}
       initialNumToRender={12}
+      maxToRenderPerBatch={4}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[screenStyles.content, styles.list]}
       ListHeaderComponent={
