@@ -108,7 +108,7 @@ export default [
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['tools/benchmarks/observeTaps.js'],
-    languageOptions: { globals: { ...globals.browser, reportTap: 'readonly' } },
+    languageOptions: { globals: { ...globals.browser, reportTiming: 'readonly' } },
   },
   { files: testFiles, languageOptions: { globals: globals.jest } },
   {
