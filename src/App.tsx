@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { ServicesContext, type Services } from './context/ServicesContext';
 import { ThemeProvider, useTheme } from './context/ThemeContext';
 import { createI18n } from './data/content/i18n/createI18n';
 import { selectLanguage } from './data/content/i18n/languageSelectors';
+import type { Language } from './data/content/i18n/localeIndex';
 import { selectFontScale, selectIsLaunched } from './data/device/deviceSlice';
 import { createAppStore } from './data/store';
 import { useAppLifecycle } from './hooks/useAppLifecycle';
@@ -35,9 +36,17 @@ function AppContent(): ReactElement {
   );
 }
 
+/** A change after the launch restyles every text, so it takes effect in an interruptible render. */
+function useThemeLanguage(): Language {
+  const language = useAppSelector(selectLanguage);
+  const deferredLanguage = useDeferredValue(language);
+  const wasLaunched = useDeferredValue(useAppSelector(selectIsLaunched));
+  return wasLaunched ? deferredLanguage : language;
+}
+
 function ThemedApp(): ReactElement {
   useAppLifecycle();
-  const language = useAppSelector(selectLanguage);
+  const language = useThemeLanguage();
   const fontScale = useAppSelector(selectFontScale);
   return (
     <ThemeProvider language={language} fontScale={fontScale}>

@@ -51,3 +51,22 @@ test('the removal card is above the tab bar on a small phone', async () => {
 
   assert.ok(card.y + card.height < tabBar.y, `the card is at y=${card.y}`);
 });
+
+test('the region picker closes only after the guide shows the chosen region', async () => {
+  const { page, tap } = await session.openApp();
+  await tap('Region: Britain and Ireland');
+  const row = page.getByRole('radio', { name: 'Japan and Korea' });
+
+  const regionLabel = await row.evaluate(
+    (element) =>
+      new Promise((resolve) => {
+        new MutationObserver(() => {
+          if (!element.isConnected)
+            resolve(document.querySelector('[aria-label^=Region]').ariaLabel);
+        }).observe(document, { subtree: true, childList: true });
+        element.click();
+      }),
+  );
+
+  assert.match(regionLabel, /Japan and Korea/);
+});

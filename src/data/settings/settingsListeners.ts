@@ -8,7 +8,9 @@ export function addSettingsListeners(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       state.device.isLaunched && selectLocale(state) !== selectLocale(previousState),
-    effect: async (_action, { extra, getState }) => {
+    effect: async (_action, { delay, extra, getState }) => {
+      // A loaded language renders every screen at once, which must not hold up the picker's frame.
+      await delay(0);
       await extra.i18n.changeLanguage(selectLocale(getState()));
     },
   });

@@ -1,5 +1,6 @@
-import { Fragment, useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredGoBack } from '../../components/DeferredGoBack';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SaveFailedNotice } from '../../components/SaveFailedNotice';
@@ -12,7 +13,6 @@ import { chooseRegion } from '../../data/regions/regionThunks';
 import { selectSettings } from '../../data/settings/settingsSlice';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/useStore';
-import type { ScreenProps } from '../../Navigation/routes';
 
 const CONTINENTS: Continent[] = ['europe', 'americas', 'asiaPacific', 'other'];
 
@@ -41,7 +41,7 @@ function RegionRow({ choice, onPress }: RegionRowProps): ReactElement {
   );
 }
 
-export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>): ReactElement {
+export function RegionPickerScreen(): ReactElement {
   const { t } = useTranslation('guide');
   const dispatch = useAppDispatch();
   const store = useAppStore();
@@ -50,11 +50,6 @@ export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>):
     await dispatch(chooseRegion(choice));
     setIsSaved(true);
   });
-  // The screen below renders its region in the background. Leaving earlier would show the old one.
-  const canLeave = useDeferredValue(isSaved);
-  useEffect(() => {
-    if (canLeave) navigation.goBack();
-  }, [canLeave, navigation]);
   // Read once, so that the rows do not move while the screen is open.
   const [shownContinent] = useState(() => REGIONS[selectRegionId(store.getState())].continent);
   const continents = shownContinent === 'other' ? CONTINENTS : [shownContinent, ...CONTINENTS];
@@ -77,6 +72,7 @@ export function RegionPickerScreen({ navigation }: ScreenProps<'RegionPicker'>):
           </ListGroup>
         </Fragment>
       ))}
+      {isSaved && <DeferredGoBack />}
     </Screen>
   );
 }

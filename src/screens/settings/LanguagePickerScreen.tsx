@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredGoBack } from '../../components/DeferredGoBack';
 import { LanguageList } from '../../components/LanguageList';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -13,16 +14,16 @@ import { selectSettings } from '../../data/settings/settingsSlice';
 import { updateSettings } from '../../data/settings/settingsThunks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import type { ScreenProps } from '../../Navigation/routes';
 
-export function LanguagePickerScreen({ navigation }: ScreenProps<'LanguagePicker'>): ReactElement {
+export function LanguagePickerScreen(): ReactElement {
   const { t } = useTranslation('settings');
   const dispatch = useAppDispatch();
   const { language: chosenLanguage } = useAppSelector(selectSettings);
   const deviceLanguage = resolveLanguage(useAppSelector(selectLocaleTags));
+  const [isSaved, setIsSaved] = useState(false);
   const save = useAsyncAction(async (language: Language | null) => {
     await dispatch(updateSettings({ language }));
-    navigation.goBack();
+    setIsSaved(true);
   });
   return (
     <Screen
@@ -39,6 +40,7 @@ export function LanguagePickerScreen({ navigation }: ScreenProps<'LanguagePicker
         />
       </ListGroup>
       <LanguageList value={chosenLanguage} onChange={save.run} />
+      {isSaved && <DeferredGoBack />}
     </Screen>
   );
 }
