@@ -2,9 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { radius, spacing } from '../data/theme/layout';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** The side of an option's picture. */
+export const PICTURE_SIZE = 56;
 
 interface ChoiceTilesProps<Value extends string> {
   label: string;
@@ -59,7 +63,7 @@ export function ChoiceTiles<Value extends string>({
           style={[styles.tile, { width }, getTileColors(option.value === value)]}
         >
           <View style={[styles.picture, { backgroundColor: colors.illustrationBackground }]}>
-            {option.picture}
+            <Deferred>{option.picture}</Deferred>
           </View>
           <Text
             variant="captionStrong"
@@ -100,7 +104,12 @@ export function ChoiceTiles<Value extends string>({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: { flexGrow: 1, padding: spacing.xs, borderWidth: 2, borderRadius: radius.control },
-  picture: { alignItems: 'center', paddingVertical: spacing.xs, borderRadius: radius.small },
+  picture: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: PICTURE_SIZE + 2 * spacing.xs,
+    borderRadius: radius.small,
+  },
   label: { paddingTop: 6, paddingBottom: 2 },
   check: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { GENERA, type Genus } from '../data/sightings/contract/genera';
-import { ChoiceTiles } from './ChoiceTiles';
+import { ChoiceTiles, PICTURE_SIZE } from './ChoiceTiles';
 import { TickIllustration } from './illustrations/TickIllustration';
 
 /** Fits "Haemaphysalis". */
@@ -9,7 +9,7 @@ const MIN_TILE_WIDTH = 108;
 const options = GENERA.map((genus) => ({
   value: genus,
   label: genus,
-  picture: <TickIllustration genus={genus} size={56} />,
+  picture: <TickIllustration genus={genus} size={PICTURE_SIZE} />,
 }));
 
 interface GenusTilesProps {

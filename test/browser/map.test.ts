@@ -64,3 +64,26 @@ test('a report made offline is moved, queued and sent on reconnect', async (test
   assert.equal(response.request().postDataJSON().cellCentreLat, 48.005);
   await page.getByText('Thank you').waitFor();
 });
+
+test('taps on "Send report" until the outcome shows send one report', async (testContext) => {
+  const app = await openApp(testContext);
+  await openMap(app);
+  await openReportPreview(app);
+
+  await app.page.getByRole('button', { name: 'Send report' }).evaluate((button) => {
+    new MutationObserver(() => button.click()).observe(button, { attributes: true });
+    button.click();
+  });
+  await app.page.getByText('Thank you').waitFor();
+
+  assert.equal(app.requestUrls.filter((url) => url.endsWith('/api/reports')).length, 1);
+});
+
+test('the map follows a change of the window size', async (testContext) => {
+  const app = await openApp(testContext);
+  await openMap(app);
+
+  await app.page.setViewportSize({ width: 600, height: 844 });
+
+  await app.page.locator('canvas[width="600"]').waitFor();
+});

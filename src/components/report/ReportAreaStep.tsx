@@ -12,6 +12,7 @@ import { useMapController } from '../../hooks/map/useMapController';
 import type { ReportDraft } from '../../hooks/map/useReportDraft';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Badge } from '../Badge';
+import { Deferred } from '../Deferred';
 import { MapCanvas } from '../map/MapCanvas';
 import { MapControls } from '../map/MapControls';
 import { Notice } from '../Notice';
@@ -73,23 +74,25 @@ export function ReportAreaStep({
         {canPick || !map.viewport ? pickHint : t('report.zoomHint')}
       </Text>
       <View style={[styles.map, { height: mapHeight }]}>
-        <MapCanvas
-          label={t('report.pickerLabel')}
-          controller={map}
-          overlay={overlay}
-          onPress={handlePress}
-          accessibilityActions={DIRECTIONS.map((name) => ({
-            name,
-            label: t(`report.move.${name}`),
-          }))}
-          onAccessibilityAction={({ nativeEvent }) => moveCell(nativeEvent.actionName)}
-        />
-        {placeName && !isLargeText ? (
-          <View style={styles.placeName}>
-            <Badge icon="map-marker" label={placeName} />
-          </View>
-        ) : null}
-        <MapControls controller={map} />
+        <Deferred>
+          <MapCanvas
+            label={t('report.pickerLabel')}
+            controller={map}
+            overlay={overlay}
+            onPress={handlePress}
+            accessibilityActions={DIRECTIONS.map((name) => ({
+              name,
+              label: t(`report.move.${name}`),
+            }))}
+            onAccessibilityAction={({ nativeEvent }) => moveCell(nativeEvent.actionName)}
+          />
+          {placeName && !isLargeText ? (
+            <View style={styles.placeName}>
+              <Badge icon="map-marker" label={placeName} />
+            </View>
+          ) : null}
+          <MapControls controller={map} />
+        </Deferred>
       </View>
       {!draft.isDateValid && <InvalidDateNotice />}
       <ReportPayload draft={draft} />

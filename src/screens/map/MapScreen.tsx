@@ -1,4 +1,4 @@
-import { startTransition, useMemo, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +42,7 @@ function RegionMap({ bounds }: Pick<RegionFacts, 'bounds'>): ReactElement {
 
   const map = useMapController({ bounds });
   const { viewport } = map;
-  const { cells, fetchedAt, status, reload } = useMapCells(viewport, genus);
+  const { cells, fetchedAt, status, reload } = useMapCells(viewport, useDeferredValue(genus));
   const visibleCells = viewport ? listVisibleCells(cells, viewport.bounds) : [];
   const selectedCell = visibleCells.find(
     ({ cellId, gridLevel }) => cellId === selection?.cellId && gridLevel === selection.gridLevel,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceTiles } from '../../../components/ChoiceTiles';
+import { ChoiceTiles, PICTURE_SIZE } from '../../../components/ChoiceTiles';
 import { EngorgementIllustration } from '../../../components/illustrations/EngorgementIllustration';
 import { ATTACHMENT_TIMES, type AttachmentTime } from '../../../data/bites/bite';
 
@@ -24,7 +24,9 @@ export function AttachmentField({ value, onChange }: AttachmentFieldProps): Reac
       options={ATTACHMENT_TIMES.map((attachmentTime) => ({
         value: attachmentTime,
         label: t(`attachmentTimes.${attachmentTime}`),
-        picture: <EngorgementIllustration level={ENGORGEMENT_LEVELS[attachmentTime]} size={56} />,
+        picture: (
+          <EngorgementIllustration level={ENGORGEMENT_LEVELS[attachmentTime]} size={PICTURE_SIZE} />
+        ),
       }))}
       unknownLabel={t('editor.unknown')}
       minTileWidth={80}

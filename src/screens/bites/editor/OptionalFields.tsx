@@ -39,54 +39,54 @@ export function OptionalFields({ draft, errors, onChange }: OptionalFieldsProps)
         onChange={(removedAt) => onChange({ removedAt })}
       />
 
-      <SectionHeading title={t('editor.attachment')} />
-      <Text variant="callout" color="textSecondary">
-        {t('editor.attachmentHint')}
-      </Text>
-      <AttachmentField
-        value={draft.attachmentTime}
-        onChange={(attachmentTime) => onChange({ attachmentTime })}
-      />
-
-      <SectionHeading title={t('editor.country')} />
-      <Card isFlush>
-        <ListRow
-          icon="earth"
-          title={t(`countries:${draft.country ?? 'other'}`)}
-          onPress={() => setIsPickingCountry(true)}
-        />
-      </Card>
-      <CountryPicker
-        title={t('editor.country')}
-        isVisible={isPickingCountry}
-        value={draft.country}
-        onChange={(country) => onChange({ country })}
-        onClose={() => setIsPickingCountry(false)}
-      />
-
-      <SectionHeading title={t('editor.genus')} />
       <Deferred>
+        <SectionHeading title={t('editor.attachment')} />
+        <Text variant="callout" color="textSecondary">
+          {t('editor.attachmentHint')}
+        </Text>
+        <AttachmentField
+          value={draft.attachmentTime}
+          onChange={(attachmentTime) => onChange({ attachmentTime })}
+        />
+
+        <SectionHeading title={t('editor.country')} />
+        <Card isFlush>
+          <ListRow
+            icon="earth"
+            title={t(`countries:${draft.country ?? 'other'}`)}
+            onPress={() => setIsPickingCountry(true)}
+          />
+        </Card>
+        <CountryPicker
+          title={t('editor.country')}
+          isVisible={isPickingCountry}
+          value={draft.country}
+          onChange={(country) => onChange({ country })}
+          onClose={() => setIsPickingCountry(false)}
+        />
+
+        <SectionHeading title={t('editor.genus')} />
         <GenusTiles
           label={t('editor.genus')}
           unknownLabel={t('editor.unknown')}
           value={draft.genus}
           onChange={selectGenus}
         />
-      </Deferred>
 
-      <View style={styles.notes}>
-        <TextField
-          multiline
-          label={t('facts.notes')}
-          hint={t('editor.notesLength', {
-            length: draft.notes.length,
-            maxLength: MAX_NOTES_LENGTH,
-          })}
-          value={draft.notes}
-          maxLength={MAX_NOTES_LENGTH}
-          onChangeText={(notes) => onChange({ notes })}
-        />
-      </View>
+        <View style={styles.notes}>
+          <TextField
+            multiline
+            label={t('facts.notes')}
+            hint={t('editor.notesLength', {
+              length: draft.notes.length,
+              maxLength: MAX_NOTES_LENGTH,
+            })}
+            value={draft.notes}
+            maxLength={MAX_NOTES_LENGTH}
+            onChangeText={(notes) => onChange({ notes })}
+          />
+        </View>
+      </Deferred>
     </View>
   );
 }
