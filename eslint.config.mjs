@@ -95,6 +95,7 @@ export default [
     rules: {
       eqeqeq: 'error',
       ...reactHooks.configs.flat.recommended.rules,
+      'react-hooks/exhaustive-deps': 'error',
       // Reports syntax that makes React Compiler skip a component or a hook.
       'react-hooks/todo': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -106,10 +107,6 @@ export default [
     rules: { 'react-hooks/immutability': 'off', 'react-hooks/todo': 'off' },
   },
   { files: ['**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
-  {
-    files: ['tools/benchmarks/observeTaps.js'],
-    languageOptions: { globals: { ...globals.browser, reportTiming: 'readonly' } },
-  },
   { files: testFiles, languageOptions: { globals: globals.jest } },
   {
     files: ['**/*.{ts,tsx}'],
