@@ -70,9 +70,11 @@ test('taps on "Send report" until the outcome shows send one report', async (tes
   await openMap(app);
   await openReportPreview(app);
 
-  await app.page.getByRole('button', { name: 'Send report' }).evaluate((button) => {
-    new MutationObserver(() => button.click()).observe(button, { attributes: true });
-    button.click();
+  await app.page.getByRole('button', { name: 'Send report' }).evaluate(async (button) => {
+    while (button.isConnected) {
+      button.click();
+      await new Promise((resolve) => setTimeout(resolve));
+    }
   });
   await app.page.getByText('Thank you').waitFor();
 
